@@ -1,0 +1,4 @@
+export function clamp(value, min, max) {
+  'worklet';
+  return Math.min(max, Math.max(min, value));
+}

@@ -1,0 +1,33 @@
+import {convertPowerToDb} from '../audio/level';
+import {computeSum} from '../math/statistics';
+import {HOP_SAMPLE_COUNT, MIN_VOICED_LEVEL_DB} from './pitchFrame';
+
+/**
+ * @param {number} hopCount Length of the RMS window.
+ * @returns {(hop: Float32Array) => boolean} Takes each unfiltered hop and returns whether the RMS
+ *   level of the window, without its DC offset, reaches MIN_VOICED_LEVEL_DB.
+ */
+export function createLevelGate(hopCount) {
+  const windowSampleCount = hopCount * HOP_SAMPLE_COUNT;
+  const hopSums = new Array(hopCount).fill(0);
+  const hopEnergies = new Array(hopCount).fill(0);
+  let hopIndex = 0;
+
+  return function testLevel(hop) {
+    const sampleCount = hop.length;
+    let sum = 0;
+    let energy = 0;
+    for (let index = 0; index < sampleCount; index++) {
+      const sample = hop[index];
+      sum += sample;
+      energy += sample * sample;
+    }
+    hopSums[hopIndex] = sum;
+    hopEnergies[hopIndex] = energy;
+    hopIndex = (hopIndex + 1) % hopCount;
+
+    const mean = computeSum(hopSums) / windowSampleCount;
+    const variance = computeSum(hopEnergies) / windowSampleCount - mean * mean;
+    return convertPowerToDb(variance) >= MIN_VOICED_LEVEL_DB;
+  };
+}
