@@ -1,0 +1,10 @@
+import {TextDecoder} from '@exodus/bytes/encoding-lite.js';
+
+/** Returns `value` as UTF-8 JSON. */
+export function encodeJson(value) {
+  return new TextEncoder().encode(JSON.stringify(value));
+}
+
+export function decodeJson(bytes) {
+  return JSON.parse(new TextDecoder().decode(bytes));
+}

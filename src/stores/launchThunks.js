@@ -1,0 +1,21 @@
+import {removeExports} from '../services/export/shareExport';
+import {flushStore} from './flushStore';
+import {refreshMicrophonePermission} from './slices/permissions';
+
+/** Does the work that must finish before the first screen is shown. */
+export const prepareLaunch =
+  () =>
+  (dispatch, getState, {services}) =>
+    // The app is usable without any of these, so one failure must not block it.
+    Promise.allSettled([
+      dispatch(refreshMicrophonePermission()),
+      removeExports(services.files),
+    ]);
+
+/** Keeps the store in step with the app's lifecycle. Returns the unsubscribe function. */
+export const observeLifecycle =
+  () =>
+  (dispatch, getState, {services}) =>
+    services.appLifecycle.subscribe(isForeground => {
+      dispatch(isForeground ? refreshMicrophonePermission() : flushStore());
+    });
