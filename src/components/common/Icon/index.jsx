@@ -1,0 +1,16 @@
+import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons/static';
+import {useTheme} from '../../../context/ThemeContext';
+
+/** A decorative Material Design icon. `color` is the name of a theme colour. */
+export default function Icon({name, size = 22, color = 'text', style}) {
+  const {colors} = useTheme();
+  return (
+    <MaterialDesignIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={colors[color]}
+      style={style}
+    />
+  );
+}

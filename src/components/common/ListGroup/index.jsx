@@ -1,0 +1,20 @@
+import {Children} from 'react';
+import {View} from 'react-native';
+import ListCell from '../ListCell';
+
+/** A card of rows with dividers between them. */
+export default function ListGroup({style, children}) {
+  const rows = Children.toArray(children);
+  return (
+    <View style={style}>
+      {rows.map((row, index) => (
+        <ListCell
+          key={row.key}
+          isFirst={index === 0}
+          isLast={index === rows.length - 1}>
+          {row}
+        </ListCell>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import NativeSlider from '@react-native-community/slider';
+import {View} from 'react-native';
+import {useTheme} from '../../../context/ThemeContext';
+import styles from './style';
+
+/**
+ * @param {object} props
+ * @param {string} props.label The accessible name.
+ * @param {string} props.valueText The value as a screen reader says it.
+ * @param {(value: number) => void} props.onChange Called while the thumb moves.
+ */
+export default function Slider({
+  label,
+  value,
+  valueText,
+  min,
+  max,
+  step = 1,
+  onChange,
+}) {
+  const {colors} = useTheme();
+  return (
+    <View style={styles.slider}>
+      <NativeSlider
+        role="slider"
+        aria-label={label}
+        aria-valuemin={min}
+        aria-valuemax={max}
+        aria-valuenow={value}
+        aria-valuetext={valueText}
+        value={value}
+        minimumValue={min}
+        maximumValue={max}
+        step={step}
+        tapToSeek
+        minimumTrackTintColor={colors.accent}
+        maximumTrackTintColor={colors.track}
+        thumbTintColor={colors.text}
+        onValueChange={onChange}
+        style={styles.slider}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,64 @@
+import {View} from 'react-native';
+import Svg, {Rect} from 'react-native-svg';
+import {useTheme} from '../../../../context/ThemeContext';
+import GradientFill from '../../../common/GradientFill';
+import styles from './style';
+
+const INSET_RATIO = 0.14;
+// A narrow melody is not stretched over the whole cover.
+const MIN_SPAN_SEMITONES = 5;
+
+function hashText(text) {
+  return Array.from(text).reduce(
+    (hash, character) => (hash * 31 + character.codePointAt(0)) % 65_521,
+    0,
+  );
+}
+
+/**
+ * A layer's first notes on a gradient chosen by its id.
+ * @param {{layer: {id: string, coverMidi: number[]}, width: number, height?: number, radius?: number}} props
+ */
+export default function LayerCover({
+  layer,
+  width,
+  height = width,
+  radius = 10,
+}) {
+  const {colors} = useTheme();
+  const {coverGradients} = colors;
+  const minMidi = Math.min(...layer.coverMidi);
+  const maxMidi = Math.max(...layer.coverMidi);
+  const spanSemitones = Math.max(MIN_SPAN_SEMITONES, maxMidi - minMidi);
+  const columnWidth = (width * (1 - 2 * INSET_RATIO)) / layer.coverMidi.length;
+  const noteHeight = height * 0.11;
+  const getNoteY = midi =>
+    (height - noteHeight) / 2 -
+    ((midi - (minMidi + maxMidi) / 2) / spanSemitones) * height * 0.48;
+
+  return (
+    <View
+      aria-hidden
+      style={[styles.cover, {width, height, borderRadius: radius}]}>
+      <GradientFill
+        colors={coverGradients[hashText(layer.id) % coverGradients.length]}
+      />
+      <View>
+        <Svg width={width} height={height}>
+          {layer.coverMidi.map((midi, index) => (
+            <Rect
+              key={index}
+              x={width * INSET_RATIO + (index + 0.06) * columnWidth}
+              y={getNoteY(midi)}
+              width={columnWidth * 0.88}
+              height={noteHeight}
+              rx={noteHeight * 0.36}
+              fill={colors.coverNote}
+              opacity={0.95}
+            />
+          ))}
+        </Svg>
+      </View>
+    </View>
+  );
+}
