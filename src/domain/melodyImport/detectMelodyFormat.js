@@ -1,0 +1,57 @@
+import {strFromU8, unzipSync} from 'fflate';
+import {decodeText} from './decodeText';
+
+/** @typedef {'midi' | 'musicXml' | 'compressedMusicXml' | 'ultraStar'} MelodyFormat */
+
+const SIGNATURE_BYTE_COUNT = 12;
+const TEXT_HEAD_BYTE_COUNT = 8192;
+
+// A Standard MIDI File, bare or in a RIFF wrapper.
+const MIDI_SIGNATURE = /^(MThd|RIFF[^]{4}RMID)/;
+const ZIP_SIGNATURE = 'PK\x03\x04';
+const SCORE_ENTRY_NAME = /^META-INF\/container\.xml$|\.musicxml$/i;
+const SCORE_ROOT_TAG = /<score-(partwise|timewise)[\s>]/;
+const ULTRASTAR_HEADER_LINE = /^[ \t]*#[ \t]*(TITLE|BPM)[ \t]*:/im;
+const ULTRASTAR_NOTE_LINE = /^[ \t]*[:*FRG][ \t]+-?\d+[ \t]+\d/m;
+
+function hasScoreEntry(archiveBytes) {
+  const entryNames = [];
+  unzipSync(archiveBytes, {
+    filter({name}) {
+      entryNames.push(name);
+      return false;
+    },
+  });
+  return entryNames.some(name => SCORE_ENTRY_NAME.test(name));
+}
+
+function detectTextFormat(bytes) {
+  const head = decodeText(bytes.subarray(0, TEXT_HEAD_BYTE_COUNT));
+  if (SCORE_ROOT_TAG.test(head)) {
+    return 'musicXml';
+  }
+  return ULTRASTAR_HEADER_LINE.test(head) && ULTRASTAR_NOTE_LINE.test(head)
+    ? 'ultraStar'
+    : null;
+}
+
+/**
+ * Recognises a melody file by its content, without parsing it.
+ * @param {Uint8Array} bytes
+ * @returns {MelodyFormat | null}
+ */
+export function detectMelodyFormat(bytes) {
+  const signature = strFromU8(bytes.subarray(0, SIGNATURE_BYTE_COUNT), true);
+  if (MIDI_SIGNATURE.test(signature)) {
+    return 'midi';
+  }
+  try {
+    if (signature.startsWith(ZIP_SIGNATURE)) {
+      return hasScoreEntry(bytes) ? 'compressedMusicXml' : null;
+    }
+    return detectTextFormat(bytes);
+  } catch {
+    // The bytes are neither a readable archive nor text.
+    return null;
+  }
+}
