@@ -1,11 +1,61 @@
 import {createSlice} from '@reduxjs/toolkit';
 import {z} from 'zod';
-import {recordListSchema, removeRecords, upsertRecord} from '../../recordLists';
+import {
+  createDefaultAccents,
+  DEFAULT_SETUP,
+  setupSchema,
+  trainerSchema,
+} from '../../../domain/metronome/metronomeSetup';
+import {createDefaultTrainer} from '../../../domain/metronome/tempoTrainer';
+import {removeRecords, upsertRecord} from '../../recordLists';
+
+const schema = z.object({
+  setup: setupSchema.default(DEFAULT_SETUP),
+  // The values that the trainer had when it was last turned off.
+  lastTrainer: trainerSchema.nullable().default(null),
+  presets: z
+    .array(setupSchema.extend({id: z.string(), name: z.string()}))
+    .default([]),
+});
+
+function disableTrainer(state) {
+  state.lastTrainer = state.setup.trainer ?? state.lastTrainer;
+  state.setup.trainer = null;
+}
 
 const slice = createSlice({
   name: 'metronome',
-  initialState: {presets: []},
+  initialState: schema.parse({}),
   reducers: {
+    /** Sets a fixed tempo, which turns the trainer off. */
+    setBpm(state, {payload: bpm}) {
+      disableTrainer(state);
+      state.setup.bpm = bpm;
+    },
+    setTimeSignature({setup}, {payload: {num, den}}) {
+      if (num !== setup.num || den !== setup.den) {
+        const accents = createDefaultAccents(num, den);
+        Object.assign(setup, {num, den, accents});
+      }
+    },
+    setSubdivision({setup}, {payload: subdivision}) {
+      setup.subdivision = subdivision;
+    },
+    toggleAccent({setup}, {payload: beatIndex}) {
+      setup.accents[beatIndex] = !setup.accents[beatIndex];
+    },
+    /** Changes some of the trainer's values and turns it on. */
+    updateTrainer({setup, lastTrainer}, {payload: changes}) {
+      setup.trainer = {
+        ...(setup.trainer ?? lastTrainer ?? createDefaultTrainer(setup.bpm)),
+        ...changes,
+      };
+    },
+    loadSetup(state, {payload: preset}) {
+      disableTrainer(state);
+      // Parsing strips the preset's id and name.
+      state.setup = setupSchema.parse(preset);
+    },
     upsertMetronomePreset(state, {payload}) {
       state.presets = upsertRecord(state.presets, payload);
     },
@@ -15,13 +65,22 @@ const slice = createSlice({
   },
 });
 
-export const {upsertMetronomePreset, removeMetronomePreset} = slice.actions;
+export const {
+  setBpm,
+  setTimeSignature,
+  setSubdivision,
+  toggleAccent,
+  updateTrainer,
+  loadSetup,
+  upsertMetronomePreset,
+  removeMetronomePreset,
+} = slice.actions;
 
+/** @returns {import('../../../domain/metronome/metronomeSetup').MetronomeSetup} */
+export const selectMetronomeSetup = state => state.metronome.setup;
+
+/** @returns {import('../../../domain/metronome/metronomeSetup').MetronomePreset[]} Newest first. */
 export const selectMetronomePresets = state => state.metronome.presets;
 
 /** @type {import('../../persistSlice').PersistedSlice} */
-export default {
-  slice,
-  schema: z.object({presets: recordListSchema}),
-  version: 1,
-};
+export default {slice, schema, version: 1};
