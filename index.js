@@ -8,24 +8,32 @@ import {crypto} from './src/services/device/crypto';
 import {files} from './src/services/device/files';
 import {haptics} from './src/services/device/haptics';
 import {keepAwake} from './src/services/device/keepAwake';
+import {links} from './src/services/device/links';
 import {createMicrophone} from './src/services/device/microphone';
 import {permissions} from './src/services/device/permissions';
 import {createPicker} from './src/services/device/picker';
+import {review} from './src/services/device/review';
+import {secureStorage} from './src/services/device/secureStorage';
 import {share} from './src/services/device/share';
 import {splashScreen} from './src/services/device/splashScreen';
 import {storage} from './src/services/device/storage';
+import {storeBilling} from './src/services/device/storeBilling';
 
 /** @type {import('./src/services/serviceTypes').Services} */
 const services = {
   appLifecycle,
   audioSession: createAudioSession(),
+  billing: storeBilling,
   crypto,
   files,
   haptics,
   keepAwake,
+  links,
   microphone: createMicrophone(),
   permissions,
   picker: createPicker(),
+  review,
+  secureStorage,
   share,
   splashScreen,
   storage,

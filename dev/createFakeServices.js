@@ -1,10 +1,13 @@
 import {createFakeAppLifecycle} from './fakeAppLifecycle';
 import {createFakeAudioContext} from './fakeAudioContext';
 import {createFakeAudioSession} from './fakeAudioSession';
+import {createFakeBilling} from './fakeBilling';
 import {createFakeFiles} from './fakeFiles';
+import {createFakeLinks} from './fakeLinks';
 import {createFakeMicrophone} from './fakeMicrophone';
 import {createFakePermissions} from './fakePermissions';
 import {createFakePicker} from './fakePicker';
+import {createFakeSecureStorage} from './fakeSecureStorage';
 import {createFakeStorage} from './fakeStorage';
 import {webCrypto} from './webCrypto';
 
@@ -21,6 +24,7 @@ export function createFakeServices(overrides = {}) {
     appLifecycle: createFakeAppLifecycle(),
     audioContext,
     audioSession: createFakeAudioSession(async () => audioContext),
+    billing: createFakeBilling(),
     crypto: webCrypto,
     files,
     haptics: {
@@ -33,9 +37,17 @@ export function createFakeServices(overrides = {}) {
         services.keepAwake.isEnabled = isEnabled;
       },
     },
+    links: createFakeLinks(),
     microphone: createFakeMicrophone(),
     permissions: createFakePermissions(),
     picker: createFakePicker(files),
+    review: {
+      requestCount: 0,
+      async requestReview() {
+        services.review.requestCount += 1;
+      },
+    },
+    secureStorage: createFakeSecureStorage(),
     share: {
       sharedFiles: [],
       async shareFile({path, mimeType}) {

@@ -71,6 +71,11 @@ export default function DevPanel({preview}) {
           />
         </label>
       )}
+      {options.billing === 'pending' && (
+        <button onClick={services.billing.approvePurchase}>
+          Approve the pending purchase
+        </button>
+      )}
       <button onClick={() => services.audioSession.interrupt()}>
         Simulate a phone call
       </button>

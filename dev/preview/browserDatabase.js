@@ -44,8 +44,15 @@ export async function openBrowserDatabase() {
       updateStorage(store => keys.map(key => store.delete(key))),
   };
 
+  /** @type {import('../../src/services/serviceTypes').SecureStorage} */
+  const secureStorage = {
+    getItem: async key =>
+      (await database.get('storage', `secure:${key}`)) ?? null,
+    setItem: (key, value) => database.put('storage', value, `secure:${key}`),
+  };
+
   const clearDatabase = () =>
     Promise.all([database.clear('files'), database.clear('storage')]);
 
-  return {files, storage, clearDatabase};
+  return {files, storage, secureStorage, clearDatabase};
 }

@@ -1,10 +1,13 @@
 import {createObservable} from '../../src/services/async/createObservable';
 import {createFakeAudioSession} from '../fakeAudioSession';
 import {createFakeServices} from '../createFakeServices';
+import {createSubscription} from '../fakeBilling';
 import {seedSampleData} from '../sampleData/seedSampleData';
 import {getAudioContext} from './browserAudioContext';
 import {openBrowserDatabase} from './browserDatabase';
 import {downloadFile, chooseFile} from './browserFileTransfer';
+import {connectSystemPrompts} from './browserSystemPrompts';
+import {createPreviewBilling} from './createPreviewBilling';
 import {createPreviewInput} from './createPreviewInput';
 import {parseOptions} from './previewOptions';
 
@@ -41,15 +44,19 @@ function connectBrowser(services) {
  */
 export async function createPreview(parameters) {
   const options = createObservable(parseOptions(parameters));
-  const {files, storage, clearDatabase} = await openBrowserDatabase();
+  const {files, storage, secureStorage, clearDatabase} =
+    await openBrowserDatabase();
   const input = createPreviewInput(options, files);
   const services = createFakeServices({
     files,
     storage,
+    secureStorage,
+    billing: await createPreviewBilling(secureStorage),
     audioSession: createFakeAudioSession(getAudioContext),
     microphone: input.microphone,
   });
   connectBrowser(services);
+  connectSystemPrompts(services);
   if (parameters.has('sampleData')) {
     await seedSampleData(services, parameters.get('sampleData'));
   }
@@ -59,6 +66,13 @@ export async function createPreview(parameters) {
       (services.permissions.microphone = SYSTEM_PERMISSIONS[value]),
     output: value => (services.audioSession.outputRoute = value),
     disk: value => (files.freeBytes = FREE_BYTES[value]),
+    subscription(value) {
+      if (value !== 'unchanged') {
+        services.billing.setSubscription(createSubscription(value));
+      }
+    },
+    billing: value => (services.billing.mode = value),
+    links: value => (services.links.hasHandler = value === 'installed'),
   };
   Object.entries(options.get()).forEach(([name, value]) =>
     applyOption[name]?.(value),

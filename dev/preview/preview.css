@@ -33,6 +33,19 @@ body,
   user-select: none;
 }
 
+.system-banner {
+  position: fixed;
+  inset: 8px 8px auto;
+  padding: 12px 16px;
+  border: 1px dashed #fdf5e6;
+  border-radius: 12px;
+  background: #393633;
+  color: #fdf5e6;
+  font: 13px 'Inter-Regular';
+  overflow-wrap: anywhere;
+  pointer-events: none;
+}
+
 .workbench {
   box-sizing: border-box;
   height: 100%;

@@ -1,3 +1,4 @@
+import {BILLING_MODES} from '../fakeBilling';
 import {SINGER_PROFILES} from '../signals/simulatedSinger';
 
 /**
@@ -18,6 +19,13 @@ export const PREVIEW_OPTIONS = {
   },
   output: {label: 'Output', values: ['speaker', 'wired', 'bluetooth']},
   disk: {label: 'Disk', values: ['normal', 'full']},
+  // 'unchanged' keeps the subscription of the previous page load.
+  subscription: {
+    label: 'Subscription',
+    values: ['unchanged', 'none', 'trial', 'active', 'expired', 'refunded'],
+  },
+  billing: {label: 'Billing', values: BILLING_MODES},
+  links: {label: 'Mail and store apps', values: ['installed', 'missing']},
 };
 
 /** @param {URLSearchParams} parameters */

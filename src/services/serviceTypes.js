@@ -9,7 +9,11 @@
  * @property {Permissions} permissions
  * @property {Files} files
  * @property {KeyValueStorage} storage
+ * @property {SecureStorage} secureStorage
  * @property {Crypto} crypto
+ * @property {StoreBilling} billing
+ * @property {Review} review
+ * @property {Links} links
  * @property {{shareFile: (file: {path: string, mimeType: string}) => Promise<void>}} share
  *   `path` is under `cache/`. Resolves whether the user shares or cancels.
  * @property {Picker} picker
@@ -100,6 +104,37 @@
  * @property {() => Promise<IncomingFile | null>} pickFile Null if the user cancels.
  * @property {(listener: (file: IncomingFile) => void) => () => void} subscribeToOpenedFiles
  *   Reports files opened with the app, including the one that launched it.
+ */
+
+/**
+ * @typedef {object} SecureStorage
+ * @property {(key: string) => Promise<string | null>} getItem
+ * @property {(key: string, value: string) => Promise<void>} setItem
+ */
+
+/**
+ * The app store's billing, as src/specs/NativeStoreBilling.js describes it. The app uses it through
+ * BillingService.
+ *
+ * @typedef {import('../domain/entitlement/entitlementRules').StorePurchase} StorePurchase
+ *
+ * @typedef {object} StoreBilling
+ * @property {'appStore' | 'googlePlay'} storeId
+ * @property {(productId: string) => Promise<{displayPrice: string, trialDays: number}>} getOffer
+ * @property {(productId: string) => Promise<StorePurchase | null>} getPurchase
+ * @property {(productId: string) => Promise<{outcome: string, purchase: StorePurchase | null}>} purchase
+ * @property {() => Promise<void>} syncPurchases
+ * @property {(listener: () => void) => () => void} subscribe Reports that the purchases changed.
+ */
+
+/**
+ * @typedef {object} Review
+ * @property {() => Promise<void>} requestReview Never rejects. The system may show nothing.
+ */
+
+/**
+ * @typedef {object} Links
+ * @property {(url: string) => Promise<void>} openUrl Rejects if no app handles `url`.
  */
 
 export {};

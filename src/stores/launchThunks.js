@@ -1,5 +1,6 @@
 import {removeExports} from '../services/export/shareExport';
 import {flushStore} from './flushStore';
+import {loadCachedEntitlement, observeEntitlement} from './slices/entitlement';
 import {refreshMicrophonePermission} from './slices/permissions';
 
 /** Does the work that must finish before the first screen is shown. */
@@ -8,6 +9,7 @@ export const prepareLaunch =
   (dispatch, getState, {services}) =>
     // The app is usable without any of these, so one failure must not block it.
     Promise.allSettled([
+      dispatch(loadCachedEntitlement()),
       dispatch(refreshMicrophonePermission()),
       removeExports(services.files),
     ]);
@@ -15,7 +17,12 @@ export const prepareLaunch =
 /** Keeps the store in step with the app's lifecycle. Returns the unsubscribe function. */
 export const observeLifecycle =
   () =>
-  (dispatch, getState, {services}) =>
-    services.appLifecycle.subscribe(isForeground => {
-      dispatch(isForeground ? refreshMicrophonePermission() : flushStore());
-    });
+  (dispatch, getState, {services}) => {
+    const unsubscribers = [
+      dispatch(observeEntitlement()),
+      services.appLifecycle.subscribe(isForeground => {
+        dispatch(isForeground ? refreshMicrophonePermission() : flushStore());
+      }),
+    ];
+    return () => unsubscribers.forEach(unsubscribe => unsubscribe());
+  };
