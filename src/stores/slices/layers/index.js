@@ -1,6 +1,11 @@
-import {createSlice} from '@reduxjs/toolkit';
+import {createSelector, createSlice} from '@reduxjs/toolkit';
 import {z} from 'zod';
+import {summarizeLayer} from '../../../domain/layers/summarizeLayer';
 import {PRESET_SUMMARIES} from '../../../domain/presets/presetLayers';
+import {
+  DEFAULT_VOCAL_RANGE,
+  generateWarmUps,
+} from '../../../domain/warmUps/generateWarmUps';
 import {recordListSchema, removeRecords, upsertRecord} from '../../recordLists';
 
 const slice = createSlice({
@@ -21,10 +26,24 @@ export const {upsertLayerSummary, removeLayerSummary} = slice.actions;
 /** @returns {import('../../../domain/layers/summarizeLayer').LayerSummary[]} Last changed first. */
 export const selectMyLayers = state => state.layers.summaries;
 
-/** Returns the summary of one of the user's layers or of a preset, or undefined. */
+/** Returns the warm-up layers for the singer's vocal range, or for the default range. */
+export const selectWarmUps = createSelector(
+  state => state.settings.vocalRange ?? DEFAULT_VOCAL_RANGE,
+  generateWarmUps,
+);
+
+export const selectWarmUpSummaries = createSelector(selectWarmUps, warmUps =>
+  warmUps.map(summarizeLayer),
+);
+
+/** Returns the summary of one of the user's layers, a preset or a warm-up, or undefined. */
 export function selectLayerSummary(state, layerId) {
   const isMatch = ({id}) => id === layerId;
-  return selectMyLayers(state).find(isMatch) ?? PRESET_SUMMARIES.find(isMatch);
+  return (
+    selectMyLayers(state).find(isMatch) ??
+    PRESET_SUMMARIES.find(isMatch) ??
+    selectWarmUpSummaries(state).find(isMatch)
+  );
 }
 
 /** @type {import('../../persistSlice').PersistedSlice} */

@@ -2,8 +2,14 @@ import uuid from 'react-native-uuid';
 import {AppError} from '../../../domain/errors/AppError';
 import {summarizeLayer} from '../../../domain/layers/summarizeLayer';
 import {PRESET_LAYERS} from '../../../domain/presets/presetLayers';
-import {flushStore} from '../../flushStore';
-import {removeLayerSummary, selectLayerSummary, upsertLayerSummary} from '.';
+import {selectSettings, updateSettings} from '../settings';
+import {
+  removeLayerSummary,
+  selectLayerSummary,
+  selectMyLayers,
+  selectWarmUps,
+  upsertLayerSummary,
+} from '.';
 
 // Each save writes the notes under a new key, so that a summary and its notes change together.
 const getNotesKey = ({id, revision}) => `layerNotes:${id}:${revision}`;
@@ -13,10 +19,12 @@ export const loadLayer =
   layerId =>
   async (dispatch, getState, {chunkedStorage}) => {
     const summary = selectLayerSummary(getState(), layerId);
-    const preset = PRESET_LAYERS.find(({id}) => id === layerId);
+    const bundledLayer = [...PRESET_LAYERS, ...selectWarmUps(getState())].find(
+      ({id}) => id === layerId,
+    );
     try {
       const notes =
-        preset?.notes ??
+        bundledLayer?.notes ??
         JSON.parse(await chunkedStorage.getItem(getNotesKey(summary)));
       if (!Array.isArray(notes)) {
         throw new Error('The stored notes are missing');
@@ -73,15 +81,36 @@ export const saveLayer =
     return summary;
   };
 
+/**
+ * Deletes one of the user's layers. Its sessions are kept. Rejects with the code
+ * 'storageWriteFailed' and leaves the Library unchanged.
+ */
 export const deleteLayer =
   layerId =>
-  async (dispatch, getState, {chunkedStorage}) => {
-    const summary = selectLayerSummary(getState(), layerId);
-    dispatch(removeLayerSummary(layerId));
-    if (summary && (await dispatch(flushStore()))) {
-      await removeNotes(chunkedStorage, summary);
+  async (dispatch, getState, {chunkedStorage, flush}) => {
+    const summary = selectMyLayers(getState()).find(({id}) => id === layerId);
+    if (!summary) {
+      return;
     }
+    dispatch(removeLayerSummary(layerId));
+    try {
+      await flush();
+    } catch (error) {
+      dispatch(upsertLayerSummary(summary));
+      throw error;
+    }
+    dispatch(removeLayerSettings(layerId));
+    await removeNotes(chunkedStorage, summary);
   };
+
+const removeLayerSettings = layerId => (dispatch, getState) => {
+  const settings = selectSettings(getState());
+  const preferencesByLayerId = {...settings.preferencesByLayerId};
+  delete preferencesByLayerId[layerId];
+  const selectedLayerId =
+    settings.selectedLayerId === layerId ? null : settings.selectedLayerId;
+  dispatch(updateSettings({preferencesByLayerId, selectedLayerId}));
+};
 
 function removeNotes(chunkedStorage, summary) {
   // No record names these notes any more, so a failure only leaves an unused key.

@@ -1,0 +1,20 @@
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+
+const normalizeText = text =>
+  text.normalize('NFD').replace(COMBINING_MARKS, '').toLowerCase();
+
+/**
+ * Returns the layers whose title or author contains every word of `query`, ignoring case and accents.
+ * @param {import('./summarizeLayer').LayerSummary[]} layers
+ * @param {string} query
+ */
+export function searchLayers(layers, query) {
+  const words = normalizeText(query).split(/\s+/).filter(Boolean);
+  if (words.length === 0) {
+    return layers;
+  }
+  return layers.filter(({title, author}) => {
+    const text = normalizeText(`${title} ${author}`);
+    return words.every(word => text.includes(word));
+  });
+}
