@@ -1,6 +1,7 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import DiscoverScreen from '../screens/Discover/Discover.screen';
 import LibraryScreen from '../screens/Library/Library.screen';
+import {useOpenedFiles} from '../screens/Library/useOpenedFiles';
 import PracticeScreen from '../screens/Practice/Practice.screen';
 import ProfileScreen from '../screens/Profile/Profile.screen';
 import ToolsScreen from '../screens/Tools/Tools.screen';
@@ -20,6 +21,8 @@ const TABS = [
 const renderTabBar = props => <TabBar {...props} />;
 
 export default function TabNavigator() {
+  useOpenedFiles();
+
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
       {TABS.map(([name, component, iconName]) => (

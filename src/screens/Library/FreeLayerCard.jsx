@@ -17,7 +17,9 @@ export default function FreeLayerCard() {
     <Card
       isTinted
       isPadded={false}
-      onPress={() => navigation.navigate(ROUTE_NAME.Paywall, {feature: 'layers'})}>
+      onPress={() =>
+        navigation.navigate(ROUTE_NAME.Paywall, {feature: 'layers'})
+      }>
       <ListRow
         icon="crown-outline"
         title={
@@ -25,7 +27,9 @@ export default function FreeLayerCard() {
             ? `All ${layerCount} layers stay yours`
             : `${layerCount} of ${FREE_LAYER_LIMIT} free layers used`
         }
-        subtitle={isOverLimit ? 'Add more with Premium' : 'Premium has no limit'}
+        subtitle={
+          isOverLimit ? 'Add more with Premium' : 'Premium has no limit'
+        }
         trailing={
           <Text variant="strong" color="accentText">
             Upgrade

@@ -8,7 +8,7 @@ import styles from './Library.style';
 
 const RESTRICTION_TEXT = {
   preset: {
-    edit: 'Duplicate this preset to make it your own',
+    edit: 'Duplicate it to make your own',
     share: 'Presets can’t be shared',
     delete: 'Presets stay in the app',
   },
@@ -56,7 +56,10 @@ export default function LayerMenu({
     const restriction = restrictions[actionName];
     if (restriction) {
       return (
-        <ForbiddenRow {...row} reason={RESTRICTION_TEXT[restriction][actionName]} />
+        <ForbiddenRow
+          {...row}
+          reason={RESTRICTION_TEXT[restriction][actionName]}
+        />
       );
     }
     function handlePress() {

@@ -63,7 +63,9 @@ export function useLayerActions() {
     view: openEditor,
     edit: openEditor,
     share: ({id}) =>
-      runPremiumAction('sharing', () => dispatch(shareLayer(id)).catch(showError)),
+      runPremiumAction('sharing', () =>
+        dispatch(shareLayer(id)).catch(showError),
+      ),
     duplicate: layer => runLayerCreation(() => saveCopy(layer)),
     delete: confirmDeletion,
   };

@@ -10,7 +10,7 @@ import styles from './style';
 const COVER_SIZE = 52;
 
 /** Returns the author's name, or a substitute if the layer has none. */
-export function formatAuthor({author, origin}) {
+function formatAuthor({author, origin}) {
   return author.trim() || (origin === 'mine' ? 'You' : 'Unknown author');
 }
 
@@ -65,8 +65,12 @@ export default function LayerRow({
               style={styles.author}>
               {author}
             </Text>
-            <Text variant="detail" color="mutedText" numberOfLines={1}>
-              {formatDuration(layer.durationMs)} ·{' '}
+            <Text
+              variant="detail"
+              color="mutedText"
+              numberOfLines={1}
+              style={styles.figures}>
+              · {formatDuration(layer.durationMs)} ·{' '}
               {formatNoteRange(layer.minMidi, layer.maxMidi)}
             </Text>
           </View>

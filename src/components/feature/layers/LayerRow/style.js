@@ -14,6 +14,7 @@ export default StyleSheet.create({
   fullWidthTarget: {paddingRight: 14},
   text: {flex: 1, marginLeft: 4},
   title: {alignSelf: 'flex-start', maxWidth: '100%'},
-  details: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 8},
-  author: {maxWidth: '100%'},
+  details: {flexDirection: 'row', gap: 4},
+  author: {maxWidth: '72%'},
+  figures: {flex: 1},
 });
