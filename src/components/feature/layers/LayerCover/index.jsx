@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import Svg, {Rect} from 'react-native-svg';
+import Svg, {Path, Rect} from 'react-native-svg';
 import {useTheme} from '../../../../context/ThemeContext';
 import GradientFill from '../../../common/GradientFill';
 import styles from './style';
@@ -7,6 +7,10 @@ import styles from './style';
 const INSET_RATIO = 0.14;
 // A narrow melody is not stretched over the whole cover.
 const MIN_SPAN_SEMITONES = 5;
+
+// Grid lines would clutter a thumbnail.
+const MIN_GRID_HEIGHT = 80;
+const GRID_LINE_RATIOS = [0.26, 0.38, 0.5, 0.62, 0.74];
 
 function hashText(text) {
   return Array.from(text).reduce(
@@ -45,6 +49,15 @@ export default function LayerCover({
       />
       <View>
         <Svg width={width} height={height}>
+          {height >= MIN_GRID_HEIGHT && (
+            <Path
+              d={GRID_LINE_RATIOS.map(
+                ratio => `M0 ${ratio * height}H${width}`,
+              ).join('')}
+              stroke={colors.coverNote}
+              opacity={0.2}
+            />
+          )}
           {layer.coverMidi.map((midi, index) => (
             <Rect
               key={index}
