@@ -12,7 +12,9 @@ const SAMPLE_STRIDE = 7;
  *   maxLag: number,
  *   appendHop: (hop: Float32Array) => void,
  *   getDifference: (lag: number) => number,
- * }} `lag` is an integer from 0 to `maxLag`.
+ *   computeUncorrelatedDifference: () => number,
+ * }} `lag` is an integer from 0 to `maxLag`. The uncorrelated difference is the value of d at a lag
+ *   with no correlation, which is twice the energy.
  */
 export function createDifferenceFunction({
   windowSampleCount,
@@ -55,5 +57,17 @@ export function createDifferenceFunction({
     return sum;
   }
 
-  return {maxLag, appendHop, getDifference};
+  function computeUncorrelatedDifference() {
+    const samples = windowSamples;
+    const stride = SAMPLE_STRIDE;
+    const end = windowSampleCount;
+    let energy = 0;
+    for (let index = maxLag; index < end; index += stride) {
+      const sample = samples[index];
+      energy += sample * sample;
+    }
+    return 2 * energy;
+  }
+
+  return {maxLag, appendHop, getDifference, computeUncorrelatedDifference};
 }

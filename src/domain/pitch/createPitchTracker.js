@@ -4,6 +4,7 @@ import {createBandPassFilter} from './createBandPassFilter';
 import {createDifferenceFunction} from './createDifferenceFunction';
 import {createLevelGate} from './createLevelGate';
 import {createOctaveCorrector} from './createOctaveCorrector';
+import {createStringPeriodCorrector} from './createStringPeriodCorrector';
 import {createLagGrid, findPeriod} from './findPeriod';
 import {FRAME_INTERVAL_MS, HOP_SAMPLE_COUNT} from './pitchFrame';
 import {refinePeriod} from './refinePeriod';
@@ -15,12 +16,17 @@ function createFrequencyEstimator(config) {
   const filterSamples = createBandPassFilter(config.passband);
   const differenceFunction = createDifferenceFunction(config);
   const lagGrid = createLagGrid(differenceFunction.maxLag);
+  const correctPeriod = config.isStringInput
+    ? createStringPeriodCorrector(differenceFunction)
+    : period => period;
 
   return function estimateFrequency(hop) {
     const isAboveGate = testLevel(hop);
     filterSamples(hop);
     differenceFunction.appendHop(hop);
-    const period = isAboveGate ? findPeriod(differenceFunction, lagGrid) : 0;
+    const period = correctPeriod(
+      isAboveGate ? findPeriod(differenceFunction, lagGrid) : 0,
+    );
     if (period === 0) {
       return 0;
     }

@@ -2,7 +2,7 @@ export const DEFAULT_A4_HZ = 440;
 export const CENTS_PER_SEMITONE = 100;
 export const SEMITONES_PER_OCTAVE = 12;
 
-const A4_MIDI = 69;
+export const A4_MIDI = 69;
 
 /** Returns a fractional MIDI note number. */
 export function convertHzToMidi(hz, a4Hz) {

@@ -6,6 +6,7 @@
  * @property {number} minHz
  * @property {number} maxHz
  * @property {number} minRefinementLag
+ * @property {boolean} isStringInput Adds the checks for weak fundamentals and decaying notes.
  * @property {number} typicalLag Sets the frame timestamp: the centre of the compared samples.
  */
 
@@ -18,6 +19,7 @@ export const TRACKER_MODES = {
     minHz: 61,
     maxHz: 2250,
     minRefinementLag: 150,
+    isStringInput: false,
     typicalLag: 221,
   },
   tuner: {
@@ -27,6 +29,7 @@ export const TRACKER_MODES = {
     minHz: 28,
     maxHz: 2150,
     minRefinementLag: 1000,
+    isStringInput: true,
     typicalLag: 1101,
   },
 };
