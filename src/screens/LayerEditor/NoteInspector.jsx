@@ -1,0 +1,118 @@
+import {Keyboard, View} from 'react-native';
+import Card from '../../components/common/Card';
+import Chip from '../../components/common/Chip';
+import Icon from '../../components/common/Icon';
+import IconButton from '../../components/common/IconButton';
+import Text from '../../components/common/Text';
+import TextField from '../../components/common/TextField';
+import Touchable from '../../components/common/Touchable';
+import {countCharacters, LAYER_LIMITS} from '../../domain/layers/layerRules';
+import {formatNoteName} from '../../domain/pitch/noteNames';
+import {VIOLATION_MESSAGES} from './editorText';
+import styles from './LayerEditor.style';
+
+function MelodyActions({notes, commands, onPractise}) {
+  const isEmpty = notes.length === 0;
+  // Lyrics continue after the last note that has one.
+  const resumeLyrics = () =>
+    commands.selectIndex(notes.findLastIndex(note => note.lyric) + 1);
+  return (
+    <View style={styles.melodyActions}>
+      <Chip
+        icon="plus"
+        label="Add note"
+        onPress={commands.addNote}
+        style={styles.action}
+      />
+      <Chip
+        icon="text"
+        label="Lyrics"
+        disabled={isEmpty}
+        onPress={resumeLyrics}
+        style={styles.action}
+      />
+      <Chip
+        icon="microphone"
+        label="Practise"
+        disabled={isEmpty}
+        onPress={onPractise}
+        style={styles.action}
+      />
+    </View>
+  );
+}
+
+/** The selected note's pitch and lyric or, without a selection, actions on the whole melody. */
+export default function NoteInspector({
+  melody: {notes, selectedIndex},
+  commands,
+  isKeyboardVisible,
+  onLyricChange,
+  onAdjust,
+  onPractise,
+}) {
+  const note = notes[selectedIndex];
+  if (!note) {
+    return (
+      <MelodyActions
+        notes={notes}
+        commands={commands}
+        onPractise={onPractise}
+      />
+    );
+  }
+  const noteName = formatNoteName(note.midi);
+  const lyric = note.lyric ?? '';
+  const isLast = selectedIndex === notes.length - 1;
+  const isLyricTooLong =
+    countCharacters(lyric.trim()) > LAYER_LIMITS.maxLyricLength;
+
+  return (
+    <Card isPadded={false} style={styles.inspector}>
+      <Touchable
+        aria-label={`Adjust note ${noteName}`}
+        onPress={onAdjust}
+        style={styles.noteName}>
+        <Text variant="heading">{noteName}</Text>
+        <Icon name="unfold-more-horizontal" size={16} color="mutedText" />
+      </Touchable>
+      <TextField
+        label="Lyric"
+        isLabelHidden
+        placeholder="Lyric or whole line"
+        value={lyric}
+        error={isLyricTooLong ? VIOLATION_MESSAGES.lyricTooLong : null}
+        autoCapitalize="none"
+        autoCorrect={false}
+        selectTextOnFocus
+        returnKeyType="next"
+        submitBehavior="submit"
+        blurOnSubmit={false}
+        onChangeText={onLyricChange}
+        onSubmitEditing={isLast ? Keyboard.dismiss : commands.selectNext}
+        style={styles.fill}
+        boxStyle={styles.lyricBox}
+      />
+      <IconButton
+        icon="arrow-right"
+        label="Next note"
+        disabled={isLast}
+        onPress={commands.selectNext}
+      />
+      {isKeyboardVisible ? (
+        <IconButton
+          icon="check"
+          label="Finish typing"
+          variant="tinted"
+          onPress={Keyboard.dismiss}
+        />
+      ) : (
+        <IconButton
+          icon="trash-can-outline"
+          label="Delete note"
+          onPress={commands.deleteNote}
+        />
+      )}
+    </Card>
+  );
+}
