@@ -1,5 +1,6 @@
-import {strFromU8, unzipSync} from 'fflate';
+import {strFromU8} from 'fflate';
 import {decodeText} from './decodeText';
+import {listArchiveEntries} from './musicXml/listArchiveEntries';
 
 /** @typedef {'midi' | 'musicXml' | 'compressedMusicXml' | 'ultraStar'} MelodyFormat */
 
@@ -15,14 +16,9 @@ const ULTRASTAR_HEADER_LINE = /^[ \t]*#[ \t]*(TITLE|BPM)[ \t]*:/im;
 const ULTRASTAR_NOTE_LINE = /^[ \t]*[:*FRG][ \t]+-?\d+[ \t]+\d/m;
 
 function hasScoreEntry(archiveBytes) {
-  const entryNames = [];
-  unzipSync(archiveBytes, {
-    filter({name}) {
-      entryNames.push(name);
-      return false;
-    },
-  });
-  return entryNames.some(name => SCORE_ENTRY_NAME.test(name));
+  return listArchiveEntries(archiveBytes).some(({name}) =>
+    SCORE_ENTRY_NAME.test(name),
+  );
 }
 
 function detectTextFormat(bytes) {
