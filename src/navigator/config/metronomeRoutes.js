@@ -1,1 +1,4 @@
-export default [];
+import MetronomeScreen from '../../screens/Metronome/Metronome.screen';
+import ROUTE_NAME from './routeName';
+
+export default [{name: ROUTE_NAME.Metronome, component: MetronomeScreen}];

@@ -1,4 +1,4 @@
-import {createSlice} from '@reduxjs/toolkit';
+import {createSelector, createSlice} from '@reduxjs/toolkit';
 import {z} from 'zod';
 import {
   createDefaultAccents,
@@ -44,12 +44,8 @@ const slice = createSlice({
     toggleAccent({setup}, {payload: beatIndex}) {
       setup.accents[beatIndex] = !setup.accents[beatIndex];
     },
-    /** Changes some of the trainer's values and turns it on. */
-    updateTrainer({setup, lastTrainer}, {payload: changes}) {
-      setup.trainer = {
-        ...(setup.trainer ?? lastTrainer ?? createDefaultTrainer(setup.bpm)),
-        ...changes,
-      };
+    enableTrainer({setup}, {payload: trainer}) {
+      setup.trainer = trainer;
     },
     loadSetup(state, {payload: preset}) {
       disableTrainer(state);
@@ -70,7 +66,7 @@ export const {
   setTimeSignature,
   setSubdivision,
   toggleAccent,
-  updateTrainer,
+  enableTrainer,
   loadSetup,
   upsertMetronomePreset,
   removeMetronomePreset,
@@ -78,6 +74,13 @@ export const {
 
 /** @returns {import('../../../domain/metronome/metronomeSetup').MetronomeSetup} */
 export const selectMetronomeSetup = state => state.metronome.setup;
+
+/** Returns the trainer's values: the current ones, else the last used, else the defaults. */
+export const selectTrainerValues = createSelector(
+  [selectMetronomeSetup, state => state.metronome.lastTrainer],
+  ({trainer, bpm}, lastTrainer) =>
+    trainer ?? lastTrainer ?? createDefaultTrainer(bpm),
+);
 
 /** @returns {import('../../../domain/metronome/metronomeSetup').MetronomePreset[]} Newest first. */
 export const selectMetronomePresets = state => state.metronome.presets;

@@ -1,0 +1,30 @@
+import {View} from 'react-native';
+import Slider from '../../components/common/Slider';
+import Stepper from '../../components/common/Stepper';
+import Text from '../../components/common/Text';
+import styles from './Metronome.style';
+
+/**
+ * A labelled Stepper, with a slider under it if `hasSlider`.
+ * @param {{label: string, value: number, unit?: string, range: {min: number, max: number}}} props
+ */
+export default function StepperField({
+  label,
+  value,
+  unit,
+  range,
+  hasSlider = false,
+  onChange,
+}) {
+  const valueText = unit ? `${value} ${unit}` : String(value);
+  const control = {...range, value, valueText, onChange};
+  return (
+    <View>
+      <View style={styles.field}>
+        <Text style={styles.grow}>{label}</Text>
+        <Stepper {...control} label={label.toLowerCase()} />
+      </View>
+      {hasSlider && <Slider {...control} label={label} />}
+    </View>
+  );
+}
