@@ -4,6 +4,7 @@ import {Provider, useSelector} from 'react-redux';
 import ErrorBoundary from './components/common/ErrorBoundary';
 import ToastHost from './components/common/Toast';
 import {ConfirmProvider} from './context/ConfirmContext';
+import {PendingActionProvider} from './context/PendingActionContext';
 import {ServicesProvider} from './context/ServicesContext';
 import {ThemeProvider} from './context/ThemeContext';
 import AppNavigator from './navigator/AppNavigator';
@@ -25,7 +26,9 @@ function LoadedApp() {
   const themePreference = useSelector(state => state.settings.theme);
   return (
     <Shell themePreference={themePreference}>
-      <AppNavigator />
+      <PendingActionProvider>
+        <AppNavigator />
+      </PendingActionProvider>
     </Shell>
   );
 }

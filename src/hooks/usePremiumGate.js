@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {useSelector} from 'react-redux';
+import {useSelector, useStore} from 'react-redux';
 import {FREE_LAYER_LIMIT} from '../constants/limits';
+import {usePendingAction} from '../context/PendingActionContext';
 import ROUTE_NAME from '../navigator/config/routeName';
 import {selectIsPremium} from '../stores/slices/entitlement';
 import {selectMyLayers} from '../stores/slices/layers';
@@ -13,25 +14,27 @@ import {selectMyLayers} from '../stores/slices/layers';
  *   isPremium: boolean,
  *   runPremiumAction: (feature: PremiumFeature, action: () => void) => void,
  *   runLayerCreation: (action: () => void) => void,
- * }} Each function runs `action` at once if it is allowed, and otherwise opens the paywall.
+ * }} Each function runs `action` at once if it is allowed, and otherwise opens the paywall
+ *   and runs `action` after a purchase or a restore.
  */
 export function usePremiumGate() {
   const navigation = useNavigation();
   const isPremium = useSelector(selectIsPremium);
-  const isUnderLayerLimit = useSelector(
-    state => selectMyLayers(state).length < FREE_LAYER_LIMIT,
-  );
+  const {holdAction} = usePendingAction();
+  // The functions read the current state, because a continued action can call them again.
+  const store = useStore();
 
   function runPremiumAction(feature, action) {
-    if (isPremium) {
+    if (selectIsPremium(store.getState())) {
       action();
     } else {
+      holdAction(action);
       navigation.navigate(ROUTE_NAME.Paywall, {feature});
     }
   }
 
   function runLayerCreation(action) {
-    if (isUnderLayerLimit) {
+    if (selectMyLayers(store.getState()).length < FREE_LAYER_LIMIT) {
       action();
     } else {
       runPremiumAction('layers', action);

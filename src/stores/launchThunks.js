@@ -1,5 +1,6 @@
 import {removeExports} from '../services/export/shareExport';
 import {flushStore} from './flushStore';
+import {recordLaunch} from './ratingThunks';
 import {loadCachedEntitlement, observeEntitlement} from './slices/entitlement';
 import {refreshMicrophonePermission} from './slices/permissions';
 
@@ -14,10 +15,14 @@ export const prepareLaunch =
       removeExports(services.files),
     ]);
 
-/** Keeps the store in step with the app's lifecycle. Returns the unsubscribe function. */
+/**
+ * Counts the launch once the first screen is shown, and keeps the store in step with the app's
+ * lifecycle. Returns the unsubscribe function.
+ */
 export const observeLifecycle =
   () =>
   (dispatch, getState, {services}) => {
+    dispatch(recordLaunch());
     const unsubscribers = [
       dispatch(observeEntitlement()),
       services.appLifecycle.subscribe(isForeground => {

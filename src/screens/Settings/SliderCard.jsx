@@ -1,0 +1,25 @@
+import {View} from 'react-native';
+import Card from '../../components/common/Card';
+import Slider from '../../components/common/Slider';
+import Text from '../../components/common/Text';
+import styles from './Settings.style';
+
+/** A titled Slider that shows its value. Other props go to Slider. */
+export default function SliderCard({label, detail, valueText, ...props}) {
+  return (
+    <Card style={styles.sliderCard}>
+      <View style={styles.sliderTitle}>
+        <Text variant="strong" style={styles.flexible}>
+          {label}
+        </Text>
+        <Text variant="strong" color="accent" isTabular>
+          {valueText}
+        </Text>
+      </View>
+      <Text variant="detail" color="mutedText">
+        {detail}
+      </Text>
+      <Slider label={label} valueText={valueText} {...props} />
+    </Card>
+  );
+}
