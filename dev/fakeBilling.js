@@ -1,4 +1,4 @@
-import {addDays, addYears} from 'date-fns';
+import {addHours, addYears} from 'date-fns';
 import {createObservable} from '../src/services/async/createObservable';
 
 const TRIAL_DAYS = 3;
@@ -21,7 +21,7 @@ export const BILLING_MODES = [
 export function createSubscription(status) {
   const nowMs = Date.now();
   const expiryByStatus = {
-    trial: addDays(nowMs, TRIAL_DAYS),
+    trial: addHours(nowMs, 24 * TRIAL_DAYS),
     active: addYears(nowMs, 1),
     expired: new Date(nowMs),
     refunded: addYears(nowMs, 1),

@@ -4,8 +4,16 @@ import Slider from '../../components/common/Slider';
 import Text from '../../components/common/Text';
 import styles from './Settings.style';
 
-/** A titled Slider that shows its value. Other props go to Slider. */
-export default function SliderCard({label, detail, valueText, ...props}) {
+/** A titled Slider that shows its value. */
+export default function SliderCard({
+  label,
+  detail,
+  valueText,
+  value,
+  min,
+  max,
+  onChange,
+}) {
   return (
     <Card style={styles.sliderCard}>
       <View style={styles.sliderTitle}>
@@ -19,7 +27,15 @@ export default function SliderCard({label, detail, valueText, ...props}) {
       <Text variant="detail" color="mutedText">
         {detail}
       </Text>
-      <Slider label={label} valueText={valueText} {...props} />
+      {/* The range starts at 0, because the slider library treats a `value` of 0 as unset. */}
+      <Slider
+        label={label}
+        valueText={valueText}
+        value={value - min}
+        min={0}
+        max={max - min}
+        onChange={position => onChange(min + position)}
+      />
     </Card>
   );
 }
