@@ -10,10 +10,13 @@ const HARDWARE_CHANGE_REASONS = [
   'NoSuitableRouteForCategory',
 ];
 
-// Matches iOS port types and Android device categories, in order of priority. On Android,
-// "Other (3)" to "Other (22)" are AudioDeviceInfo types: 11, 12 and 22 are USB audio.
+// An Android device, such as a watch, that carries only calls and never the app's audio.
+const CALL_ONLY_CATEGORY = 'Bluetooth SCO';
+
+// Matches iOS port types and Android device categories, in order of priority. Android's "Other (n)"
+// is an AudioDeviceInfo type: 11, 12 and 22 are USB, 23 a hearing aid, 26 and 27 Bluetooth LE.
 const ROUTE_PATTERNS = [
-  ['bluetooth', /^Bluetooth|^Other \((26|27)\)$/],
+  ['bluetooth', /^Bluetooth( A2DP|A2DPOutput|LE|HFP)$|^Other \((23|26|27)\)$/],
   ['wired', /^(Headphones|Wired Head(set|phones))$/],
   ['unknown', /^(USBAudio|LineOut|AirPlay|CarAudio|Other \((11|12|22)\))$/],
 ];
@@ -31,21 +34,26 @@ export function classifyOutputRoute(outputDevices) {
 
 function pollDevices(onChange) {
   let previousIds = null;
+  let isSubscribed = true;
   async function compareDevices() {
     const {availableInputs, availableOutputs} =
       await AudioManager.getDevicesInfo();
     const ids = [...availableInputs, ...availableOutputs]
+      .filter(({category}) => category !== CALL_ONLY_CATEGORY)
       .map(({id}) => id)
       .sort()
       .join();
-    if (previousIds !== null && ids !== previousIds) {
+    if (isSubscribed && previousIds !== null && ids !== previousIds) {
       onChange();
     }
     previousIds = ids;
   }
   compareDevices();
   const intervalId = setInterval(compareDevices, POLL_INTERVAL_MS);
-  return () => clearInterval(intervalId);
+  return () => {
+    isSubscribed = false;
+    clearInterval(intervalId);
+  };
 }
 
 /** Calls `onChange` when an audio device is attached or removed. Returns the unsubscribe function. */

@@ -11,6 +11,8 @@ const SESSION_OPTIONS = {
     iosCategory: 'playAndRecord',
     iosMode: 'default',
     iosOptions: CAPTURE_OPTIONS,
+    // iOS otherwise suppresses haptics during capture, including the tuner's.
+    iosAllowHaptics: true,
   },
   measurement: {
     iosCategory: 'playAndRecord',

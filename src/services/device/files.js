@@ -34,6 +34,10 @@ export const files = {
     fs.write(resolvePath(path), fromByteArray(bytes), 0, 'base64'),
 
   async readBytes(path, range) {
+    // On iOS, a length of 0 means the rest of the file.
+    if (range?.length === 0) {
+      return new Uint8Array(0);
+    }
     const base64 = range
       ? await fs.read(resolvePath(path), range.length, range.position, 'base64')
       : await fs.readFile(resolvePath(path), 'base64');

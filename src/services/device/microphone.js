@@ -27,7 +27,7 @@ function assertSuccess(operation, {status, message}) {
 /** @returns {import('../serviceTypes').Microphone} */
 export function createMicrophone() {
   // Garbage collection of the recorder would stop it, so this reference must stay.
-  let recorder = null;
+  let activeRecorder = null;
 
   return {
     ...DEVICE_DEFAULTS,
@@ -48,7 +48,7 @@ export function createMicrophone() {
       }
 
       // stop() unregisters the handlers, so each capture needs a new recorder.
-      recorder = new AudioRecorder();
+      const recorder = new AudioRecorder();
       recorder.onError(({message}) => onError(new Error(message)));
       const format = {
         sampleRate: SAMPLE_RATE_HZ,
@@ -57,12 +57,13 @@ export function createMicrophone() {
       };
       assertSuccess('onAudioReady', recorder.onAudioReady(format, handleAudio));
       assertSuccess('start', await recorder.start());
+      activeRecorder = recorder;
     },
 
     async stop() {
       // An error status only means that the system already stopped the recorder.
-      await recorder?.stop();
-      recorder = null;
+      await activeRecorder?.stop();
+      activeRecorder = null;
     },
   };
 }

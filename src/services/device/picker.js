@@ -2,34 +2,45 @@ import * as fs from '@dr.pogodin/react-native-fs';
 import {
   errorCodes,
   isErrorWithCode,
-  keepLocalCopy,
   pick,
   types,
 } from '@react-native-documents/picker';
-import {Linking} from 'react-native';
+import {Linking, Platform} from 'react-native';
 import {createParentDirectory, resolvePath} from './files';
 
 const DISMISSAL_CODES = [errorCodes.OPERATION_CANCELED, errorCodes.IN_PROGRESS];
-const FILE_URI_PATTERN = /^(file|content):/;
+const FILE_SCHEME = 'file://';
+// On Android, another app could name one of this app's private files in a file URI.
+const OPENED_FILE_SCHEME = Platform.OS === 'ios' ? FILE_SCHEME : 'content://';
+
+// The file library does not percent-decode URIs.
+const convertUriToPath = uri =>
+  decodeURIComponent(uri.slice(FILE_SCHEME.length));
 
 /** @returns {import('../serviceTypes').IncomingFile} */
-function createIncomingFile({uri, name = null, size = null}) {
+function createIncomingFile({uri, name, size = null}) {
+  // The picker's keepLocalCopy fails for an empty file on Android, and leaves a directory per call.
   async function copyTo(path) {
-    const [copy] = await keepLocalCopy({
-      files: [{uri, fileName: 'incoming'}],
-      destination: 'cachesDirectory',
-    });
-    if (copy.status === 'error') {
-      throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
-    }
-    const localPath = decodeURIComponent(copy.localUri.replace('file://', ''));
     await createParentDirectory(path);
-    await fs.moveFile(localPath, resolvePath(path));
+    if (Platform.OS === 'ios') {
+      // iOS passes a copy in an Inbox directory, which the app must remove.
+      await fs.moveFile(convertUriToPath(uri), resolvePath(path));
+    } else {
+      await fs.copyFile(uri, resolvePath(path));
+    }
   }
   return {name, sizeBytes: size, copyTo};
 }
 
-/** @returns {import('../serviceTypes').Picker} */
+// The last segment of a content URI is an id, not a name.
+const getFileName = uri =>
+  uri.startsWith(FILE_SCHEME) ? convertUriToPath(uri).split('/').pop() : null;
+
+/**
+ * Create one per root view: on Android the JavaScript runtime outlives an activity, and each new
+ * activity has its own initial URL.
+ * @returns {import('../serviceTypes').Picker}
+ */
 export function createPicker() {
   // getInitialURL() returns the same URL on every call.
   let isInitialUrlConsumed = false;
@@ -50,8 +61,8 @@ export function createPicker() {
 
     subscribeToOpenedFiles(listener) {
       function handleUrl(url) {
-        if (url && FILE_URI_PATTERN.test(url)) {
-          listener(createIncomingFile({uri: url}));
+        if (url?.startsWith(OPENED_FILE_SCHEME)) {
+          listener(createIncomingFile({uri: url, name: getFileName(url)}));
         }
       }
       if (!isInitialUrlConsumed) {

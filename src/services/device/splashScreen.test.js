@@ -1,0 +1,9 @@
+import BootSplash from 'react-native-bootsplash';
+import {splashScreen} from './splashScreen';
+
+jest.mock('react-native-bootsplash', () => ({hide: jest.fn()}));
+
+test('hide fades the splash screen out', () => {
+  splashScreen.hide();
+  expect(BootSplash.hide).toHaveBeenCalledWith({fade: true});
+});
