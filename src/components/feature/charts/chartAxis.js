@@ -12,6 +12,12 @@ export function createValueAxis(min, max, step) {
   };
 }
 
+/** Returns an axis that ends at 100 and starts at a multiple of 20, at most 60, under `minPct`. */
+export function createPercentAxis(minPct) {
+  const lowPct = Math.min(60, Math.floor(minPct / 20) * 20);
+  return createValueAxis(lowPct, 100, 10);
+}
+
 /**
  * Returns at most `maxTickCount` evenly spaced `xTicks`. A longer series is labelled at the centres
  * of equal groups, which keeps the labels away from the edges.

@@ -17,6 +17,7 @@ const slice = createSlice({
 
 export const {upsertLevelReading, removeLevelReading} = slice.actions;
 
+/** @returns {import('../../../domain/meter/createReadingAccumulator').LevelReading[]} Newest first. */
 export const selectLevelReadings = state => state.levelReadings.readings;
 
 /** @type {import('../../persistSlice').PersistedSlice} */

@@ -1,0 +1,3 @@
+export const MIN_READING_DURATION_MS = 5000;
+export const MAX_READING_DURATION_MS = 8 * 3_600_000;
+export const CHECKPOINT_INTERVAL_MS = 60_000;

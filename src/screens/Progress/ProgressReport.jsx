@@ -1,0 +1,58 @@
+import ListGroup from '../../components/common/ListGroup';
+import ListRow from '../../components/common/ListRow';
+import StatRow from '../../components/common/StatRow';
+import Text from '../../components/common/Text';
+import {createColumnTicks} from '../../components/feature/charts/chartAxis';
+import {
+  formatAxisLabel,
+  formatPracticeTime,
+} from '../../domain/progress/progressLabels';
+import AccuracyCard from './AccuracyCard';
+import MinutesCard from './MinutesCard';
+import NotesCard from './NotesCard';
+
+const WEEKDAY_TICK_COUNT = 7;
+const DATE_TICK_COUNT = 4;
+
+/** @param {{progress: import('../../domain/progress/buildProgress').Progress, today: Date}} props */
+export default function ProgressReport({progress, today}) {
+  const {points, daysPerPoint, streakDays, bpmMax} = progress;
+  const xTicks = createColumnTicks(
+    points.length,
+    points.length === WEEKDAY_TICK_COUNT ? WEEKDAY_TICK_COUNT : DATE_TICK_COUNT,
+    index => formatAxisLabel(points, index),
+  );
+
+  return (
+    <>
+      <StatRow
+        stats={[
+          {
+            label: 'Streak',
+            value: streakDays,
+            unit: streakDays === 1 ? 'day' : 'days',
+          },
+          {label: 'Practice', ...formatPracticeTime(progress.totalMinutes)},
+          {label: 'Sessions', value: progress.sessionCount},
+        ]}
+      />
+      <AccuracyCard points={points} xTicks={xTicks} today={today} />
+      <MinutesCard
+        title={daysPerPoint === 1 ? 'Practice minutes' : 'Minutes a day'}
+        points={points}
+        xTicks={xTicks}
+        today={today}
+      />
+      <NotesCard tendencies={progress.noteTendencies} />
+      {bpmMax !== null && (
+        <ListGroup>
+          <ListRow
+            icon="metronome"
+            title="Fastest metronome tempo"
+            trailing={<Text variant="heading">{bpmMax} BPM</Text>}
+          />
+        </ListGroup>
+      )}
+    </>
+  );
+}

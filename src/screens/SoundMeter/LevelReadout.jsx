@@ -1,0 +1,78 @@
+import {useWindowDimensions, View} from 'react-native';
+import {useSelector} from 'react-redux';
+import Chip from '../../components/common/Chip';
+import Text from '../../components/common/Text';
+import {describeLevel} from '../../domain/meter/soundLevel';
+import {useObservable} from '../../hooks/useObservable';
+import {selectSettings} from '../../stores/slices/settings';
+import styles from './SoundMeter.style';
+import {useLiveLevel} from './useLiveLevel';
+
+const MIN_REGULAR_WINDOW_HEIGHT = 720;
+
+function LevelFigure({levels}) {
+  const levelDb = useLiveLevel(levels, 'power');
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`Sound level, ${levelDb === null ? 'not listening' : `${levelDb} dB`}`}
+      style={styles.figureRow}>
+      <Text
+        variant="title"
+        color={levelDb === null ? 'mutedText' : 'text'}
+        isTabular
+        maxFontSizeMultiplier={1}
+        style={isCompact ? styles.compactFigure : styles.figure}>
+        {levelDb ?? '– –'}
+      </Text>
+      <Text variant="figure" color="mutedText">
+        dB
+      </Text>
+    </View>
+  );
+}
+
+function getStatus({isClipped, isMeterCalibrated, steadyDb}) {
+  if (isClipped) {
+    return {text: 'Too loud to measure', color: 'offPitch'};
+  }
+  if (!isMeterCalibrated) {
+    return {text: 'Not calibrated', color: 'mutedText'};
+  }
+  return steadyDb === null
+    ? {text: 'Not listening', color: 'mutedText'}
+    : {text: describeLevel(steadyDb), color: 'inTune'};
+}
+
+function LevelStatus({levels}) {
+  const {isMeterCalibrated} = useSelector(selectSettings);
+  const isClipped = useObservable(levels, value => value.isClipped);
+  const steadyDb = useLiveLevel(levels, 'steadyPower');
+  const {text, color} = getStatus({isClipped, isMeterCalibrated, steadyDb});
+  return (
+    <Text variant="strong" color={color} style={styles.status}>
+      {text}
+    </Text>
+  );
+}
+
+/** The live level, what it means, and the way to calibrate it. */
+export default function LevelReadout({levels, onCalibrate}) {
+  const {isMeterCalibrated} = useSelector(selectSettings);
+  return (
+    <View style={styles.readout}>
+      <LevelFigure levels={levels} />
+      <View style={styles.statusRow}>
+        <LevelStatus levels={levels} />
+        <Chip
+          icon="tune-variant"
+          label="Calibrate"
+          isActive={!isMeterCalibrated}
+          onPress={onCalibrate}
+        />
+      </View>
+    </View>
+  );
+}
