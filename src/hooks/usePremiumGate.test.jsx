@@ -3,14 +3,21 @@ import {createFakeServices} from '../../dev/createFakeServices';
 import {createFakeBilling} from '../../dev/fakeBilling';
 import {pressControl, renderApp} from '../../dev/testing/renderApp';
 import Button from '../components/common/Button';
-import PracticeScreen from '../screens/Practice/Practice.screen';
 import {usePremiumGate} from './usePremiumGate';
 
+const mockUseTabContent = jest.fn();
+
 // The first tab is replaced by a button that calls the gate.
-jest.mock('../screens/Practice/Practice.screen', () => jest.fn());
+jest.mock(
+  '../screens/Practice/Practice.screen',
+  () =>
+    function GatedTab() {
+      return mockUseTabContent();
+    },
+);
 
 async function pressGatedButton(callGate, billing = createFakeBilling()) {
-  PracticeScreen.mockImplementation(function GatedButton() {
+  mockUseTabContent.mockImplementation(function useTabContent() {
     const gate = usePremiumGate();
     return <Button label="Start" onPress={() => callGate(gate)} />;
   });

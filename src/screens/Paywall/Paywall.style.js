@@ -9,7 +9,7 @@ export default ({colors}) => ({
     marginHorizontal: -SIZES.margin,
     gap: 10,
   },
-  page: {paddingHorizontal: SIZES.margin},
+  page: {flexGrow: 1, paddingHorizontal: SIZES.margin},
   highlight: {flexGrow: 1},
   illustration: {flexGrow: 1, minHeight: 72, marginBottom: 8},
   drawing: {position: 'absolute'},
