@@ -1,32 +1,51 @@
-import {createContext, useContext, useState} from 'react';
+import {createContext, useContext, useRef, useState} from 'react';
 import ConfirmDialog from '../components/common/ConfirmDialog';
 
 const ConfirmContext = createContext(null);
 
+/** Shows one request, and reports the answer once the dialog has closed. */
+function PendingDialog({options, onClosed}) {
+  const [answer, setAnswer] = useState(null);
+  return (
+    <ConfirmDialog
+      {...options}
+      isVisible={answer === null}
+      onAnswer={isConfirmed => setAnswer(current => current ?? isConfirmed)}
+      onHidden={() => onClosed(answer)}
+    />
+  );
+}
+
 export function ConfirmProvider({children}) {
   const [request, setRequest] = useState(null);
-  const [isVisible, setIsVisible] = useState(false);
+  const resolveRef = useRef(null);
 
   function confirm(options) {
+    // A request made while a dialog is open, as by a double tap, is declined.
+    if (resolveRef.current !== null) {
+      return Promise.resolve(false);
+    }
+    setRequest(previous => ({id: (previous?.id ?? 0) + 1, options}));
     return new Promise(resolve => {
-      setRequest({options, resolve});
-      setIsVisible(true);
+      resolveRef.current = resolve;
     });
   }
 
-  function handleAnswer(isConfirmed) {
-    setIsVisible(false);
-    request?.resolve(isConfirmed);
+  // iOS dismisses a system sheet together with the dialog that it opened over, so the caller
+  // continues only now.
+  function handleClosed(isConfirmed) {
+    resolveRef.current?.(isConfirmed);
+    resolveRef.current = null;
   }
 
   return (
     <ConfirmContext value={confirm}>
       {children}
       {request && (
-        <ConfirmDialog
-          {...request.options}
-          isVisible={isVisible}
-          onAnswer={handleAnswer}
+        <PendingDialog
+          key={request.id}
+          options={request.options}
+          onClosed={handleClosed}
         />
       )}
     </ConfirmContext>

@@ -24,6 +24,13 @@ test('does not pad after a JavaScript stall, when the queued chunks arrive toget
   ).toBe(0);
 });
 
+test('does not pad while a backlog drains slowly', () => {
+  const getArrivalMs = dueMs =>
+    dueMs > 2000 ? Math.max(dueMs, 2400 + 0.9 * (dueMs - 2000)) : dueMs;
+
+  expect(measurePaddingMs(getArrivalMs, 10_000)).toBe(0);
+});
+
 test('does not pad bursty delivery', () => {
   expect(measurePaddingMs(dueMs => Math.ceil(dueMs / 60) * 60)).toBe(0);
 });

@@ -8,6 +8,7 @@ import {
 } from '../../../dev/testing/renderApp';
 import {selectSettings, updateSettings} from '../../stores/slices/settings';
 
+const LAYERS_KEY = 'slice:layers#0';
 const SETTINGS_KEY = 'slice:settings#0';
 
 async function createServicesWithData() {
@@ -25,7 +26,7 @@ const FAULTS = [
   [
     'Some data is damaged',
     ({values}) =>
-      values.set(SETTINGS_KEY, values.get(SETTINGS_KEY).replace('432', 'true')),
+      values.set(LAYERS_KEY, values.get(LAYERS_KEY).replace('[]', '[null]')),
   ],
   [
     'Update Pitchline',

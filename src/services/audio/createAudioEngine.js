@@ -1,6 +1,9 @@
 import {createTaskQueue} from '../async/createTaskQueue';
 import {startCapture} from './startCapture';
 
+// Deactivating suspends the context, which would otherwise resume in the middle of a fade.
+const FADE_OUT_MS = 30;
+
 /**
  * @typedef {'interruption' | 'routeChange' | 'background' | 'failure' | 'replaced'} StopReason
  *
@@ -40,16 +43,20 @@ export function createAudioEngine({
       return;
     }
     currentRequest = null;
-    if (reason) {
-      request.onStop?.(reason);
-    }
     enqueueTask(async () => {
       await releaseResources();
       if (currentRequest === null) {
         keepAwake.setEnabled(false);
+        // Android stops timers in the background.
+        if (appLifecycle.isForeground()) {
+          await new Promise(resolve => setTimeout(resolve, FADE_OUT_MS));
+        }
         await audioSession.deactivate();
       }
     }).catch(() => {});
+    if (reason) {
+      request.onStop?.(reason);
+    }
   }
 
   async function acquireResources(request) {

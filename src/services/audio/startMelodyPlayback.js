@@ -5,7 +5,7 @@ import {scheduleTone} from './scheduleTone';
 const TICK_INTERVAL_MS = 60;
 const LOOK_AHEAD_MS = 600;
 // Leaves time to build the first nodes before they are due.
-const START_DELAY_S = 0.03;
+export const START_DELAY_MS = 30;
 const MIN_TONE_DURATION_MS = 30;
 
 /**
@@ -24,7 +24,7 @@ export function startMelodyPlayback(
   {getNotes, a4Hz, startMs = 0, onPosition},
 ) {
   const pool = createSourcePool(context);
-  const originS = context.currentTime + START_DELAY_S - startMs / 1000;
+  const originS = context.currentTime + (START_DELAY_MS - startMs) / 1000;
   let lastNoteStartMs = -Infinity;
 
   function scheduleNotes() {

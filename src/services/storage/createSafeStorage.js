@@ -18,6 +18,8 @@ export function createSafeStorage(storage, {onWriteError}) {
     const value = pendingValues.get(key);
     // redux-persist writes every slice back after loading it.
     if (value !== storedValues.get(key)) {
+      // After a failed write the stored value is unknown.
+      storedValues.delete(key);
       await storage.setItem(key, value);
       storedValues.set(key, value);
     }

@@ -17,6 +17,7 @@ export default function ConfirmDialog({
   cancelLabel = 'Cancel',
   isDestructive = false,
   onAnswer,
+  onHidden,
 }) {
   const {colors} = useTheme();
   const styles = useStyles(createStyles);
@@ -35,6 +36,7 @@ export default function ConfirmDialog({
       backdropColor={colors.backdrop}
       backdropOpacity={0.6}
       statusBarTranslucent
+      onModalHide={onHidden}
       onBackdropPress={handleCancel}
       onBackButtonPress={handleCancel}>
       <View style={styles.dialog}>

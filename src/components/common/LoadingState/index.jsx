@@ -8,7 +8,7 @@ export default function LoadingState({message}) {
   return (
     <View style={styles.container}>
       <ActivityIndicator
-        aria-label={message}
+        accessibilityLabel={message}
         size="large"
         color={colors.accent}
       />

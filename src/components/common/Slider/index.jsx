@@ -23,7 +23,9 @@ export default function Slider({
     <View style={styles.slider}>
       <NativeSlider
         role="slider"
-        aria-label={label}
+        // Only React Native's own components convert `aria-` props for a phone.
+        accessibilityLabel={label}
+        accessibilityValue={{text: valueText}}
         aria-valuemin={min}
         aria-valuemax={max}
         aria-valuenow={value}

@@ -5,17 +5,19 @@ import styles from './style';
 
 /**
  * A row of equal tiles, each with one figure.
- * @param {{stats: {label: string, value: string | number, unit?: string, onPress?: () => void}[]}} props
+ * @param {{stats: {label: string, value: string | number, unit?: string, detail?: string, onPress?: () => void}[]}} props
  */
 export default function StatRow({stats}) {
   return (
     <View style={styles.row}>
-      {stats.map(({label, value, unit, onPress}) => (
+      {stats.map(({label, value, unit, detail, onPress}) => (
         <Card
           key={label}
           accessible
           role={onPress ? 'button' : 'group'}
-          aria-label={`${label}, ${value}${unit ? ` ${unit}` : ''}`}
+          aria-label={[label, unit ? `${value} ${unit}` : String(value), detail]
+            .filter(Boolean)
+            .join(', ')}
           onPress={onPress}
           style={styles.tile}>
           <Text variant="caption" color="mutedText" numberOfLines={1}>
@@ -34,6 +36,11 @@ export default function StatRow({stats}) {
               </Text>
             ) : null}
           </View>
+          {detail ? (
+            <Text variant="caption" color="mutedText">
+              {detail}
+            </Text>
+          ) : null}
         </Card>
       ))}
     </View>

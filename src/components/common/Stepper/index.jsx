@@ -18,19 +18,14 @@ export default function Stepper({
   onChange,
 }) {
   return (
-    <View style={styles.row}>
+    <View aria-live="polite" style={styles.row}>
       <IconButton
         icon="minus"
         label={`Decrease ${label}`}
         disabled={value <= min}
         onPress={() => onChange(clamp(value - step, min, max))}
       />
-      <Text
-        aria-live="polite"
-        variant="strong"
-        isCentered
-        isTabular
-        style={styles.value}>
+      <Text variant="strong" isCentered isTabular style={styles.value}>
         {valueText}
       </Text>
       <IconButton

@@ -16,31 +16,30 @@ const layerPreferencesSchema = z.object({
   transposeSemitones: createRangeSchema(TRANSPOSE_RANGE_SEMITONES).optional(),
 });
 
+// A missing or invalid field takes its default, so that it cannot cost the other settings.
 const schema = z.object({
-  a4Hz: createRangeSchema(A4_RANGE_HZ).default(DEFAULT_A4_HZ),
-  toleranceCents: createRangeSchema(TOLERANCE_RANGE_CENTS).default(25),
-  meterOffsetDb: createRangeSchema(METER_OFFSET_RANGE_DB).default(0),
-  isMeterCalibrated: z.boolean().default(false),
-  theme: z.enum(['system', 'light', 'dark']).default('system'),
-  launchCount: z.number().default(0),
-  ratingPromptShown: z.boolean().default(false),
-  hasRequestedMicrophone: z.boolean().default(false),
+  a4Hz: createRangeSchema(A4_RANGE_HZ).catch(DEFAULT_A4_HZ),
+  toleranceCents: createRangeSchema(TOLERANCE_RANGE_CENTS).catch(25),
+  meterOffsetDb: createRangeSchema(METER_OFFSET_RANGE_DB).catch(0),
+  isMeterCalibrated: z.boolean().catch(false),
+  theme: z.enum(['system', 'light', 'dark']).catch('system'),
+  launchCount: z.number().catch(0),
+  ratingPromptShown: z.boolean().catch(false),
+  hasRequestedMicrophone: z.boolean().catch(false),
   // Null selects the device's default.
-  latencyMs: createRangeSchema(LATENCY_RANGE_MS).nullable().default(null),
+  latencyMs: createRangeSchema(LATENCY_RANGE_MS).nullable().catch(null),
   bluetoothLatencyMs: createRangeSchema(LATENCY_RANGE_MS)
     .nullable()
-    .default(null),
+    .catch(null),
   vocalRange: z
     .object({minMidi: z.number(), maxMidi: z.number()})
     .nullable()
-    .default(null),
+    .catch(null),
   // The author name that a new layer starts with.
-  authorName: z.string().default(''),
+  authorName: z.string().catch(''),
   // Null is free mode.
-  selectedLayerId: z.string().nullable().default(null),
-  preferencesByLayerId: z
-    .record(z.string(), layerPreferencesSchema)
-    .default({}),
+  selectedLayerId: z.string().nullable().catch(null),
+  preferencesByLayerId: z.record(z.string(), layerPreferencesSchema).catch({}),
 });
 
 const slice = createSlice({
