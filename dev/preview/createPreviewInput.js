@@ -34,7 +34,7 @@ function observeSnapshots(files, onSnapshot) {
   const {writeBytes} = files;
   files.writeBytes = async (path, bytes) => {
     await writeBytes(path, bytes);
-    if (path.endsWith('snapshot.json')) {
+    if (path.endsWith('snapshot-0.json')) {
       onSnapshot(decodeJson(bytes));
     }
   };

@@ -31,7 +31,7 @@ const ACCURATE = {
 };
 
 export const SINGER_PROFILES = {
-  human: {...ACCURATE, errorCents: 11, upwardLeapCents: -34, entryDelayMs: 25},
+  human: {...ACCURATE, errorCents: 11, upwardLeapCents: -22, entryDelayMs: 25},
   accurate: ACCURATE,
   flat: {...ACCURATE, offsetCents: -32},
   sharp: {...ACCURATE, offsetCents: 32},

@@ -1,3 +1,7 @@
+import {getMidiRange} from '../layers/noteQueries';
+import {computeMedian} from '../math/statistics';
+import {CENTS_PER_SEMITONE} from '../pitch/pitchConversion';
+
 /**
  * The vertical extent of a piano roll.
  * @typedef {{centerMidi: number, spanSemitones: number}} PitchViewport
@@ -36,4 +40,25 @@ export function findOffScreenDirection(viewport, midi) {
     return null;
   }
   return distance > 0 ? 'above' : 'below';
+}
+
+/**
+ * @param {import('../scoring/scoreNote').NoteScore[]} noteScores
+ * @returns {PitchViewport} The viewport that shows a session's notes and where most of them were sung.
+ */
+export function fitSessionViewport(noteScores) {
+  if (noteScores.length === 0) {
+    return FREE_MODE_VIEWPORT;
+  }
+  const {minMidi, maxMidi} = getMidiRange(noteScores);
+  const sungCents = noteScores
+    .map(({cents}) => cents)
+    .filter(cents => cents !== null);
+  const offsetSemitones = Math.round(
+    (computeMedian(sungCents) ?? 0) / CENTS_PER_SEMITONE,
+  );
+  return fitViewport({
+    minMidi: minMidi + Math.min(0, offsetSemitones),
+    maxMidi: maxMidi + Math.max(0, offsetSemitones),
+  });
 }

@@ -1,3 +1,5 @@
+import {detectOctaveShift} from '../coaching/detectOctaveShift';
+
 /**
  * @typedef {object} Session
  * @property {string} id
@@ -17,6 +19,9 @@
  * @property {number} scoredFrameCount
  * @property {number} speedPct
  * @property {number} toleranceCents
+ * @property {number} transposeSemitones
+ * @property {number} octaveShiftSemitones How far the singer was from the melody, in whole octaves, or 0.
+ * @property {number} snapshotRevision
  *
  * @typedef {object} Recording
  * @property {string} id
@@ -75,6 +80,12 @@ export function createSessionRecords(snapshot, score, audioFile) {
       scoredFrameCount,
       speedPct: snapshot.speedPct,
       toleranceCents: snapshot.toleranceCents,
+      transposeSemitones: snapshot.transposeSemitones,
+      octaveShiftSemitones: detectOctaveShift(
+        noteScores,
+        snapshot.transposeSemitones,
+      ),
+      snapshotRevision: snapshot.revision,
     },
     recording: {id, sessionId: id, ...audioFile},
     practiceLog: {

@@ -1,0 +1,139 @@
+import {computeMedian} from '../math/statistics';
+import {MAX_ONSET_MS} from '../scoring/scoreNote';
+
+const MIN_NOTE_COUNT = 8;
+const MIN_SUBSET_NOTE_COUNT = 4;
+const MIN_AGREEING_SHARE = 0.7;
+const MIN_BIAS_CENTS = 15;
+const MIN_DRIFT_CENTS = 18;
+const MIN_LEAP_SEMITONES = 4;
+const MIN_LATE_ONSET_MS = 180;
+const MIN_DISTANT_CENTS = 100;
+
+/**
+ * @typedef {object} Diagnosis
+ * @property {'distantPitch' | 'flatOnLeaps' | 'drift' | 'bias' | 'lateOnset'} errorPattern
+ * @property {number} amount The median: milliseconds for 'lateOnset', otherwise signed cents.
+ * @property {number} [noteIndex] The layer note that shows the pattern most clearly.
+ */
+
+/** Returns the median of `values` if enough of them reach `threshold` in its direction, else null. */
+function findConsistentMedian(values, threshold, minCount) {
+  if (values.length < minCount) {
+    return null;
+  }
+  const median = computeMedian(values);
+  const agreeingCount = values.filter(
+    value => value * Math.sign(median) >= threshold / 2,
+  ).length;
+  return Math.abs(median) >= threshold &&
+    agreeingCount >= MIN_AGREEING_SHARE * values.length
+    ? median
+    : null;
+}
+
+const listCents = notes => notes.map(({cents}) => cents);
+
+function findLowestNote(notes, getValue) {
+  return notes.reduce((lowest, note) =>
+    getValue(note) < getValue(lowest) ? note : lowest,
+  );
+}
+
+function detectDistantPitch(sungNotes) {
+  const amount = findConsistentMedian(
+    listCents(sungNotes),
+    MIN_DISTANT_CENTS,
+    MIN_SUBSET_NOTE_COUNT,
+  );
+  return amount && {errorPattern: 'distantPitch', amount};
+}
+
+function detectFlatLeaps(sungNotes) {
+  const leaps = sungNotes.filter(
+    note => note.intervalSemitones >= MIN_LEAP_SEMITONES,
+  );
+  const others = sungNotes.filter(
+    note => note.intervalSemitones < MIN_LEAP_SEMITONES,
+  );
+  const amount = findConsistentMedian(
+    listCents(leaps),
+    MIN_BIAS_CENTS,
+    MIN_SUBSET_NOTE_COUNT,
+  );
+  const isSpecificToLeaps =
+    amount < 0 && amount <= computeMedian(listCents(others)) - MIN_BIAS_CENTS;
+  return (
+    isSpecificToLeaps && {
+      errorPattern: 'flatOnLeaps',
+      amount,
+      noteIndex: findLowestNote(leaps, note => note.cents).noteIndex,
+    }
+  );
+}
+
+function detectDrift(sungNotes) {
+  const longNotes = sungNotes.filter(note => note.driftCents !== null);
+  const drifts = longNotes.map(note => note.driftCents);
+  const amount = findConsistentMedian(
+    drifts,
+    MIN_DRIFT_CENTS,
+    MIN_SUBSET_NOTE_COUNT,
+  );
+  return (
+    amount && {
+      errorPattern: 'drift',
+      amount,
+      noteIndex: findLowestNote(
+        longNotes,
+        note => -Math.sign(amount) * note.driftCents,
+      ).noteIndex,
+    }
+  );
+}
+
+function detectBias(sungNotes) {
+  const amount = findConsistentMedian(
+    listCents(sungNotes),
+    MIN_BIAS_CENTS,
+    MIN_NOTE_COUNT,
+  );
+  return amount && {errorPattern: 'bias', amount};
+}
+
+function detectLateOnsets(sungNotes) {
+  // A note that was never in tune has a pitch error, not a late onset.
+  const onsetsMs = sungNotes
+    .filter(note => note.isHit)
+    .map(note => note.onsetMs ?? MAX_ONSET_MS);
+  const amount = findConsistentMedian(
+    onsetsMs,
+    MIN_LATE_ONSET_MS,
+    MIN_NOTE_COUNT,
+  );
+  return amount && {errorPattern: 'lateOnset', amount};
+}
+
+// The specific patterns precede the bias, which each of them also produces.
+const DETECTORS = [
+  detectDistantPitch,
+  detectFlatLeaps,
+  detectDrift,
+  detectBias,
+  detectLateOnsets,
+];
+
+/**
+ * Finds the one error pattern that enough notes of a melody session support.
+ * @param {import('../scoring/scoreNote').NoteScore[]} noteScores
+ * @returns {Diagnosis | null}
+ */
+export function diagnoseSession(noteScores) {
+  const sungNotes = noteScores
+    .map((note, index) => ({
+      ...note,
+      intervalSemitones: note.midi - (noteScores[index - 1] ?? note).midi,
+    }))
+    .filter(({cents}) => cents !== null);
+  return DETECTORS.map(detect => detect(sungNotes)).find(Boolean) ?? null;
+}
