@@ -1,4 +1,4 @@
-export const PIXELS_PER_MS = 0.08;
+export const PIXELS_PER_MS = 0.064;
 export const TILE_DURATION_MS = 1000;
 export const TILE_WIDTH = TILE_DURATION_MS * PIXELS_PER_MS;
 export const LABEL_COLUMN_WIDTH = 34;
