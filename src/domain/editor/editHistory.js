@@ -15,19 +15,25 @@ export function createHistory(present) {
 
 /** Returns the melody as it was before the current run of edits with `mergeKey`. */
 export function getMergeBase(history, mergeKey) {
-  return history.mergeKey === mergeKey ? history.past.at(-1) : history.present;
+  return mergeKey !== null && mergeKey === history.mergeKey
+    ? history.past.at(-1)
+    : history.present;
 }
 
 /** Makes `melody` the present. A change of the selection alone is not an undo step. */
 export function recordEdit(history, melody, mergeKey = null) {
-  if (melody.notes === history.present.notes) {
-    return {...history, present: melody};
+  const base = getMergeBase(history, mergeKey);
+  const past =
+    base === history.present ? history.past : history.past.slice(0, -1);
+  if (melody.notes === base.notes) {
+    return {...history, past, present: melody, mergeKey: null};
   }
-  const isMerged = mergeKey !== null && mergeKey === history.mergeKey;
-  const past = isMerged
-    ? history.past
-    : [...history.past, history.present].slice(-MAX_UNDO_COUNT);
-  return {past, present: melody, future: [], mergeKey};
+  return {
+    past: [...past, base].slice(-MAX_UNDO_COUNT),
+    present: melody,
+    future: [],
+    mergeKey,
+  };
 }
 
 export function undoEdit(history) {

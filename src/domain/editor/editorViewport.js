@@ -14,10 +14,10 @@ export const BEAT_WIDTH_RANGE = {min: 14, initial: 56, max: 448};
 
 const MIN_LINE_SPACING = 10;
 const MIN_TILE_WIDTH = 100;
-const REVEALED_WIDTH_RATIO = 0.75;
+const EDGE_WIDTH_RATIO = 0.15;
 const SPARE_BAR_COUNT = 2;
 const MIN_BAR_COUNT = 4;
-const BLANK_CENTER_MIDI = 66;
+export const BLANK_CENTER_MIDI = 66;
 const OPENING_NOTE_COUNT = 6;
 const {minMidi: MIN_MIDI, maxMidi: MAX_MIDI} = LAYER_LIMITS;
 
@@ -74,14 +74,20 @@ export function getMountedRange(scrollBeat, beatWidth, plotWidth) {
   };
 }
 
-/** Returns `scrollBeat` if a note is in view and clear of the right edge, else a position that shows it. */
+/**
+ * Returns a scroll position that shows a note. It is `scrollBeat` for a visible note, unless the
+ * melody ends at the right edge and so leaves no room to draw the next note.
+ * @param {{startBeat: number, endBeat: number, isLast: boolean}} note
+ */
 export function getRevealingScrollBeat(scrollBeat, visibleBeats, note) {
-  const isVisible =
-    note.endBeat > scrollBeat &&
-    note.startBeat < scrollBeat + REVEALED_WIDTH_RATIO * visibleBeats;
-  return isVisible
-    ? scrollBeat
-    : Math.max(0, note.startBeat - visibleBeats / 4);
+  const startRatio = (note.startBeat - scrollBeat) / visibleBeats;
+  const endRatio = (note.endBeat - scrollBeat) / visibleBeats;
+  if (endRatio <= 0 || startRatio > 1 - EDGE_WIDTH_RATIO / 2) {
+    return Math.max(0, note.startBeat - visibleBeats / 4);
+  }
+  return note.isLast && Math.abs(endRatio - 1) < EDGE_WIDTH_RATIO
+    ? note.endBeat - visibleBeats / 2
+    : scrollBeat;
 }
 
 /** Returns the `centerMidi` nearest to the given one that shows the whole row of `midi`. */

@@ -37,13 +37,6 @@ export default function Editor({original}) {
   const [tool, setTool] = useState(original.id ? 'move' : 'draw');
   const [sheetName, setSheetName] = useState(null);
   const [hasSaveViolation, setHasSaveViolation] = useState(false);
-  const saving = useLayerSaving({
-    original,
-    details,
-    melody,
-    onViolation: showViolation,
-  });
-  const commands = createNoteCommands(melody, commitAudibleEdit);
   const isReadOnly = restriction !== null;
 
   function commitAudibleEdit(editedMelody) {
@@ -74,10 +67,18 @@ export default function Editor({original}) {
     closeSheet();
     if (noteIndex !== undefined) {
       editor.commitEdit({...melody, selectedIndex: noteIndex});
-      viewport.revealNote(melody.notes[noteIndex]);
+      viewport.revealNote(noteIndex);
     }
     showToast(VIOLATION_MESSAGES[code], 'error');
   }
+
+  const saving = useLayerSaving({
+    original,
+    details,
+    melody,
+    onViolation: showViolation,
+  });
+  const commands = createNoteCommands(melody, commitAudibleEdit);
 
   const header = (
     <EditorHeader

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {Keyboard, View} from 'react-native';
 import Card from '../../components/common/Card';
 import Chip from '../../components/common/Chip';
@@ -11,24 +12,20 @@ import {formatNoteName} from '../../domain/pitch/noteNames';
 import {VIOLATION_MESSAGES} from './editorText';
 import styles from './LayerEditor.style';
 
-function MelodyActions({notes, commands, onPractise}) {
-  const isEmpty = notes.length === 0;
-  // Lyrics continue after the last note that has one.
-  const resumeLyrics = () =>
-    commands.selectIndex(notes.findLastIndex(note => note.lyric) + 1);
+function MelodyActions({isEmpty, onAddNote, onStartLyrics, onPractise}) {
   return (
     <View style={styles.melodyActions}>
       <Chip
         icon="plus"
         label="Add note"
-        onPress={commands.addNote}
+        onPress={onAddNote}
         style={styles.action}
       />
       <Chip
         icon="text"
         label="Lyrics"
         disabled={isEmpty}
-        onPress={resumeLyrics}
+        onPress={onStartLyrics}
         style={styles.action}
       />
       <Chip
@@ -51,12 +48,22 @@ export default function NoteInspector({
   onAdjust,
   onPractise,
 }) {
+  const [shouldFocusLyric, setShouldFocusLyric] = useState(false);
   const note = notes[selectedIndex];
+
+  /** Continues after the last lyric, or from the first note if the lyrics are complete. */
+  function startLyrics() {
+    const lastIndex = notes.findLastIndex(({lyric}) => lyric);
+    setShouldFocusLyric(true);
+    commands.selectIndex((lastIndex + 1) % notes.length);
+  }
+
   if (!note) {
     return (
       <MelodyActions
-        notes={notes}
-        commands={commands}
+        isEmpty={notes.length === 0}
+        onAddNote={commands.addNote}
+        onStartLyrics={startLyrics}
         onPractise={onPractise}
       />
     );
@@ -84,7 +91,9 @@ export default function NoteInspector({
         error={isLyricTooLong ? VIOLATION_MESSAGES.lyricTooLong : null}
         autoCapitalize="none"
         autoCorrect={false}
+        autoFocus={shouldFocusLyric}
         selectTextOnFocus
+        onFocus={() => setShouldFocusLyric(false)}
         returnKeyType="next"
         submitBehavior="submit"
         blurOnSubmit={false}

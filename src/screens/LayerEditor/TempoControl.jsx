@@ -28,9 +28,11 @@ export default function TempoControl({editor}) {
   return (
     <View>
       <ListRow
-        title="Tempo"
+        title="Tempo (BPM)"
         subtitle={getTempoHint(bpm, range)}
-        trailing={<Stepper label="tempo" {...control} />}
+        trailing={
+          <Stepper label="tempo" {...control} valueText={String(bpm)} />
+        }
         style={styles.tempoRow}
       />
       <View style={styles.tempoSlider}>

@@ -5,7 +5,7 @@ import {
   resizeNoteEnd,
   selectNote,
 } from '../../domain/editor/noteEdits';
-import {getInitialScroll} from '../../domain/editor/editorViewport';
+import {BLANK_CENTER_MIDI} from '../../domain/editor/editorViewport';
 import {
   createSnapGrid,
   DEFAULT_STEPS_PER_BEAT,
@@ -29,8 +29,7 @@ export function createNoteCommands(melody, onEdit) {
 
   function addNote() {
     const previousIndex = index ?? notes.length - 1;
-    const pitch =
-      notes[previousIndex]?.midi ?? getInitialScroll(melody).centerMidi;
+    const pitch = notes[previousIndex]?.midi ?? BLANK_CENTER_MIDI;
     onEdit(insertNoteAfter(melody, grid, {index: previousIndex, pitch}));
   }
 

@@ -40,7 +40,12 @@ export default function Playhead({camera, playheadMs, isPlaying}) {
 
   return (
     <View style={styles.playheadArea}>
-      <Animated.View style={[styles.playhead, animatedStyle]}>
+      <Animated.View
+        style={[
+          styles.playhead,
+          !isPlaying && styles.pausedPlayhead,
+          animatedStyle,
+        ]}>
         <View style={styles.playheadKnob} />
       </Animated.View>
     </View>

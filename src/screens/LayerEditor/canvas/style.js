@@ -73,6 +73,7 @@ export default ({colors}) => {
       width: 2,
       backgroundColor: colors.accentText,
     },
+    pausedPlayhead: {opacity: 0.55},
     playheadKnob: {
       position: 'absolute',
       top: -KNOB_SIZE / 2,

@@ -1,21 +1,13 @@
 import {Gesture} from 'react-native-gesture-handler';
-import {
-  cancelAnimation,
-  useFrameCallback,
-  useSharedValue,
-} from 'react-native-reanimated';
+import {cancelAnimation, useSharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import {LABEL_COLUMN_WIDTH} from '../../../components/feature/pianoRoll/rollGeometry';
-import {clamp} from '../../../domain/math/clamp';
 import {flingCamera, locateTouch, panCamera, zoomCamera} from './cameraMotion';
-import {PLOT_LEFT, RULER_HEIGHT} from './canvasGeometry';
+import {RULER_HEIGHT} from './canvasGeometry';
+import {useEdgeScroll} from './useEdgeScroll';
 
 const DRAG_THRESHOLD = 6;
 const MAX_TAP_DURATION_MS = 2000;
-// The screen margin leaves little room beyond the right edge.
-const RIGHT_EDGE_INSET = 12;
-const MAX_OVERSHOOT = 24;
-const EDGE_SCROLL_TIME_CONSTANT_MS = 90;
 
 function findRegion({x, y}) {
   'worklet';
@@ -23,12 +15,6 @@ function findRegion({x, y}) {
     return 'ruler';
   }
   return x < LABEL_COLUMN_WIDTH ? 'labels' : 'plot';
-}
-
-/** Returns how far `value` is outside an interval, negative below it. */
-function getOvershoot(value, min, max) {
-  'worklet';
-  return clamp(value - clamp(value, min, max), -MAX_OVERSHOOT, MAX_OVERSHOOT);
 }
 
 /**
@@ -43,31 +29,18 @@ export function useCanvasGesture(camera, editing, {canEdit, onDragStart}) {
   const isMultiTouch = useSharedValue(false);
   const pointer = useSharedValue({x: 0, y: 0});
 
-  // Scrolls while a note is held beyond an edge.
-  const edgeScroll = useFrameCallback(({timeSincePreviousFrame}) => {
-    'worklet';
-    const {x, y} = pointer.get();
-    const right = PLOT_LEFT + camera.plotWidth - RIGHT_EDGE_INSET;
-    const bottom = RULER_HEIGHT + camera.plotHeight;
-    const overshootX = getOvershoot(x, LABEL_COLUMN_WIDTH, right);
-    const overshootY = getOvershoot(y, RULER_HEIGHT, bottom);
-    if (isEditing.get() && (overshootX !== 0 || overshootY !== 0)) {
-      const gain = (timeSincePreviousFrame ?? 0) / EDGE_SCROLL_TIME_CONSTANT_MS;
-      panCamera(camera, -overshootX * gain, -overshootY * gain);
-      scheduleOnRN(updateDrag, locateTouch(camera, {x, y}));
-    }
-  }, false);
+  const setEdgeScrollEnabled = useEdgeScroll(camera, pointer, updateDrag);
 
   function handleEditStart(origin) {
     if (startDrag(origin)) {
-      edgeScroll.setActive(true);
+      setEdgeScrollEnabled(true);
     } else {
       isEditing.set(false);
     }
   }
 
   function handleEditEnd(isCommitted) {
-    edgeScroll.setActive(false);
+    setEdgeScrollEnabled(false);
     finishDrag(isCommitted);
   }
 

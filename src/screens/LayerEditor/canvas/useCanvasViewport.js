@@ -45,18 +45,25 @@ export function useCanvasViewport(melody) {
     }
   }
 
-  function revealNote({startMs, durationMs, midi}) {
+  function revealNote(index) {
+    const {startMs, durationMs, midi} = melody.notes[index];
     const target = getRevealingScrollBeat(
       scrollBeat.get(),
       plotWidth / beatWidth.get(),
-      {startBeat: startMs / beatMs, endBeat: (startMs + durationMs) / beatMs},
+      {
+        startBeat: startMs / beatMs,
+        endBeat: (startMs + durationMs) / beatMs,
+        isLast: index === melody.notes.length - 1,
+      },
     );
     scrollBeat.set(withTiming(target, REVEAL_TIMING));
     revealPitch(midi);
   }
 
   const selectedNote = melody.notes[melody.selectedIndex];
-  const revealSelection = useEffectEvent(() => revealNote(selectedNote));
+  const revealSelection = useEffectEvent(() =>
+    revealNote(melody.selectedIndex),
+  );
   useEffect(() => {
     if (selectedNote && plotHeight > 0) {
       revealSelection();

@@ -1,0 +1,86 @@
+const {expect, launchApp, pressControl, test} = require('./support/app');
+
+// The canvas at its initial zoom.
+const FIRST_BEAT_X = 44;
+const BEAT_WIDTH = 56;
+
+const getNoteGrid = page => page.getByRole('slider', {name: 'Note grid'});
+
+function expectGridText(page, text) {
+  return expect(getNoteGrid(page)).toHaveAttribute('aria-valuetext', text);
+}
+
+async function openBlankEditor(page, options) {
+  await launchApp(page, options);
+  await pressControl(page, 'Library', 'tab');
+  await pressControl(page, 'New layer');
+  await expect(page.getByText('Draw your first note')).toBeVisible();
+}
+
+/** Returns the page coordinates of a beat on the row labelled `noteName`. */
+async function locateCell(page, beat, noteName) {
+  const grid = getNoteGrid(page);
+  const label = await grid.getByText(noteName, {exact: true}).boundingBox();
+  const {x} = await grid.boundingBox();
+  return {
+    x: x + FIRST_BEAT_X + beat * BEAT_WIDTH,
+    y: label.y + label.height / 2,
+  };
+}
+
+async function dragMouse(page, fromCell, toCell) {
+  const from = await locateCell(page, ...fromCell);
+  const to = await locateCell(page, ...toCell);
+  await page.mouse.move(from.x, from.y);
+  await page.mouse.down();
+  await page.mouse.move(to.x, to.y, {steps: 8});
+  await page.mouse.up();
+}
+
+async function saveWithTitle(page, title, buttonName) {
+  await pressControl(page, 'Save');
+  await page.getByRole('textbox', {name: 'Title'}).fill(title);
+  await pressControl(page, buttonName);
+  await expect(getNoteGrid(page)).toBeHidden();
+}
+
+test('a melody is drawn, edited, given lyrics and found again after a relaunch', async ({
+  page,
+}) => {
+  await openBlankEditor(page);
+  await dragMouse(page, [0, 'D4'], [1, 'D4']);
+  await expectGridText(page, 'Note 1 of 1, D4, 0.5 s');
+  await dragMouse(page, [1, 'G4'], [2, 'G4']);
+  await expectGridText(page, 'Note 2 of 2, G4, 0.5 s');
+  await dragMouse(page, [2, 'G4'], [3, 'G4']);
+  await expectGridText(page, 'Note 2 of 2, G4, 1 s');
+  await dragMouse(page, [0.5, 'D4'], [0.5, 'E4']);
+  await expectGridText(page, 'Note 1 of 2, E4, 0.5 s');
+  await page.getByRole('textbox', {name: 'Lyric'}).fill('A-men');
+
+  await pressControl(page, 'Erase', 'radio');
+  await dragMouse(page, [0.5, 'G4'], [3.5, 'G4']);
+  await expectGridText(page, '1 note');
+  await pressControl(page, 'Undo');
+  await expectGridText(page, 'Note 2 of 2, G4, 1 s, men');
+  await saveWithTitle(page, 'Amen', 'Save layer');
+
+  await launchApp(page);
+  await pressControl(page, 'Library', 'tab');
+  await pressControl(page, 'Actions for Amen');
+  await pressControl(page, 'Edit');
+  await pressControl(page, 'Lyrics');
+  await expectGridText(page, 'Note 1 of 2, E4, 0.5 s, A-');
+});
+
+test('the Move tool scrolls from an empty cell', async ({page}) => {
+  await openBlankEditor(page);
+  await pressControl(page, 'Move', 'radio');
+
+  await dragMouse(page, [5, 'A4'], [0, 'A4']);
+
+  await expect(
+    getNoteGrid(page).getByText('3.2', {exact: true}),
+  ).toBeInViewport();
+  await expectGridText(page, '0 notes');
+});
