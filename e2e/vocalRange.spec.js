@@ -1,0 +1,26 @@
+const {
+  expect,
+  launchApp,
+  pressControl,
+  setPreviewOption,
+  test,
+} = require('./support/app');
+
+test('the range test measures two held notes and shows them in Profile', async ({
+  page,
+}) => {
+  await launchApp(page, {input: 'tone', toneHz: 110});
+  await pressControl(page, 'Profile', 'tab');
+  await pressControl(page, /^Vocal range/);
+  await pressControl(page, 'Start the test');
+
+  await pressControl(page, 'Use A2');
+  await setPreviewOption(page, 'toneHz', 392);
+  await pressControl(page, 'Use G4');
+  await expect(
+    page.getByRole('img', {name: 'Keyboard with A2–G4 marked'}),
+  ).toBeVisible();
+  await pressControl(page, 'Done');
+
+  await expect(page.getByRole('button', {name: 'Range, A2–G4'})).toBeVisible();
+});

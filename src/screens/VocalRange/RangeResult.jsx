@@ -1,0 +1,68 @@
+import {View} from 'react-native';
+import Button from '../../components/common/Button';
+import StatRow from '../../components/common/StatRow';
+import Text from '../../components/common/Text';
+import {formatNoteName, formatNoteRange} from '../../domain/pitch/noteNames';
+import {
+  findNearestVoiceType,
+  formatSpan,
+} from '../../domain/vocalRange/vocalRangeRules';
+import RangeKeyboard from './RangeKeyboard';
+import styles from './VocalRange.style';
+
+export default function RangeResult({range, onDone, onRedo, onClear}) {
+  const {minMidi, maxMidi} = range;
+  return (
+    <>
+      <View style={styles.center}>
+        <View aria-live="polite" style={styles.resultHeading}>
+          <Text variant="label" color="accent" isCentered>
+            Your range
+          </Text>
+          <Text
+            role="heading"
+            variant="title"
+            isCentered
+            maxFontSizeMultiplier={1.2}
+            style={styles.largeNote}>
+            {formatNoteRange(minMidi, maxMidi)}
+          </Text>
+          <Text color="mutedText" isCentered>
+            {formatSpan(range)}
+          </Text>
+        </View>
+        <RangeKeyboard range={range} />
+        <StatRow
+          stats={[
+            {label: 'Lowest', value: formatNoteName(minMidi)},
+            {label: 'Highest', value: formatNoteName(maxMidi)},
+            {label: 'Closest to', value: findNearestVoiceType(range)},
+          ]}
+        />
+        <Text variant="detail" color="mutedText" isCentered>
+          Songs and warm-ups now open in a key that suits this range, unless you
+          choose your own.
+        </Text>
+      </View>
+      <View style={styles.actions}>
+        <Button label="Done" onPress={onDone} />
+        <View style={styles.actionRow}>
+          <Button
+            variant="plain"
+            isCompact
+            label="Test again"
+            onPress={onRedo}
+            style={styles.action}
+          />
+          <Button
+            variant="plain"
+            isCompact
+            label="Clear range"
+            onPress={onClear}
+            style={styles.action}
+          />
+        </View>
+      </View>
+    </>
+  );
+}
