@@ -28,11 +28,13 @@ export function createStringPeriodCorrector(differenceFunction) {
   let heldPeriod = 1;
   let heldFrameCount = 0;
 
+  /** Returns the dip at `heldPeriod`, or 0 if it is absent or too shallow. */
   function measureHeldPeriod(uncorrelatedDifference) {
     const lag = findLocalMinimum(differenceFunction, heldPeriod);
     const aperiodicity =
       differenceFunction.getDifference(lag) / uncorrelatedDifference;
-    return aperiodicity <= MAX_HELD_APERIODICITY ? lag : 0;
+    const isSameDip = findHarmonicNumber(lag, heldPeriod) === 1;
+    return isSameDip && aperiodicity <= MAX_HELD_APERIODICITY ? lag : 0;
   }
 
   return function correctPeriod(firstPeriod) {
@@ -50,8 +52,13 @@ export function createStringPeriodCorrector(differenceFunction) {
     );
     const harmonicNumber = findHarmonicNumber(period, heldPeriod);
     const isHeld = isDecaying && heldFrameCount >= MIN_HELD_FRAME_COUNT;
-    if (isHeld && harmonicNumber > 1) {
-      return measureHeldPeriod(uncorrelatedDifference);
+    if (isHeld && harmonicNumber !== 1) {
+      const lag = measureHeldPeriod(uncorrelatedDifference);
+      // Only an unrelated pitch that replaces the held one is a new note.
+      if (lag > 0 || harmonicNumber > 1) {
+        heldPeriod = lag || heldPeriod;
+        return lag;
+      }
     }
     heldFrameCount = harmonicNumber === 1 ? heldFrameCount + 1 : 1;
     heldPeriod = period;

@@ -21,7 +21,12 @@ function findFractionPeriod(differenceFunction, period) {
   );
   for (let divisor = maxDivisor; divisor > 1; divisor--) {
     const lag = Math.round(period / divisor);
-    if (getDifference(lag) < maxDifference) {
+    const difference = getDifference(lag);
+    // The difference is also small on its rise from lag 0, where half the lag gives less.
+    if (
+      difference < maxDifference &&
+      difference < getDifference(Math.round(lag / 2))
+    ) {
       return findLocalMinimum(differenceFunction, lag);
     }
   }

@@ -81,10 +81,16 @@ export function createTuner({stringMidis, a4Hz}) {
   function processFrame({tMs, hz}, lockedMidi) {
     const midi = smoothPitch(hz > 0 ? convertHzToMidi(hz, a4Hz) : 0);
     const pitch = midi > 0 ? comparePitch(midi, lockedMidi) : null;
-    inTuneDetector.addFrame(pitch);
+    // A dropout that the smoother bridges neither counts as in tune nor ends it.
+    if (hz > 0 || pitch === null) {
+      inTuneDetector.addFrame(pitch);
+    }
     lastPitch = pitch ?? lastPitch;
     silenceMs = pitch ? 0 : silenceMs + FRAME_INTERVAL_MS;
-    if (tMs % TRACE_INTERVAL_MS === 0) {
+    if (silenceMs > TRACE_DURATION_MS) {
+      // A constant array keeps an idle screen from rendering.
+      traceCents = IDLE_TUNER_STATE.traceCents;
+    } else if (tMs % TRACE_INTERVAL_MS === 0) {
       traceCents = [...traceCents.slice(1), pitch?.cents ?? null];
     }
   }

@@ -10,10 +10,11 @@ import {IN_TUNE_CENTS} from '../../domain/tuner/createInTuneDetector';
 import {useLayoutSize} from '../../hooks/useLayoutSize';
 import {useObservable} from '../../hooks/useObservable';
 import {useStyles} from '../../hooks/useStyles';
-import {GAUGE_RANGE_CENTS} from './gaugeGeometry';
 import createStyles from './Tuner.style';
 
-const HEIGHTS = {regular: 72, compact: 48};
+const HEIGHTS = {regular: 88, compact: 58};
+// Half of the gauge's range, because the trace serves fine tuning.
+const TRACE_RANGE_CENTS = 25;
 const MARGIN = 6;
 
 function summarizeTrace(traceCents) {
@@ -35,7 +36,7 @@ export default function CentsTrace({tunerState, isCompact}) {
 
   const getY = cents =>
     height / 2 -
-    (height / 2 - MARGIN) * clamp(cents / GAUGE_RANGE_CENTS, -1, 1);
+    (height / 2 - MARGIN) * clamp(cents / TRACE_RANGE_CENTS, -1, 1);
   const buildPath = line()
     .defined(cents => cents !== null)
     .x((cents, index) => (index * (width - MARGIN)) / (traceCents.length - 1))

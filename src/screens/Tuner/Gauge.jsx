@@ -25,14 +25,8 @@ const NEEDLE_OVERHANG = 4;
 const NEEDLE_LENGTHS = {regular: 116, compact: 62};
 const NEEDLE_BOTTOM_MARGIN = 12;
 
-function selectNeedleDegrees({reading}) {
-  const cents = clamp(
-    reading?.cents ?? 0,
-    -GAUGE_RANGE_CENTS,
-    GAUGE_RANGE_CENTS,
-  );
-  return DEGREES_PER_CENT * cents;
-}
+const convertCentsToDegrees = cents =>
+  DEGREES_PER_CENT * clamp(cents, -GAUGE_RANGE_CENTS, GAUGE_RANGE_CENTS);
 
 function Needle({tunerState, geometry: {centerX, centerY, radius}, length}) {
   const styles = useStyles(createStyles);
@@ -42,9 +36,13 @@ function Needle({tunerState, geometry: {centerX, centerY, radius}, length}) {
 
   useEffect(
     () =>
-      tunerState.subscribe(state =>
-        degrees.set(withSpring(selectNeedleDegrees(state), NEEDLE_SPRING)),
-      ),
+      tunerState.subscribe(({reading}) => {
+        if (reading) {
+          degrees.set(
+            withSpring(convertCentsToDegrees(reading.cents), NEEDLE_SPRING),
+          );
+        }
+      }),
     [degrees, tunerState],
   );
   const rotationStyle = useAnimatedStyle(() => ({
@@ -58,9 +56,12 @@ function Needle({tunerState, geometry: {centerX, centerY, radius}, length}) {
     top: centerY - armRadius,
     height: 2 * armRadius,
   };
-  const backgroundColor = colors[STATUS_COLORS[status] ?? 'track'];
+  // Without a reading the needle is hidden, because at rest it could read as in tune.
+  const backgroundColor = colors[STATUS_COLORS[status] ?? 'transparent'];
   return (
-    <Animated.View style={[styles.needleArm, armStyle, rotationStyle]}>
+    <Animated.View
+      testID="needle"
+      style={[styles.needleArm, armStyle, rotationStyle]}>
       <View style={[styles.needle, {height: length, backgroundColor}]} />
     </Animated.View>
   );

@@ -64,25 +64,37 @@ function getContent({reading, tuning, tone, isStopped}) {
 }
 
 function NoteName({reading, tuning, fontSize}) {
-  const {targetMidi, status} = reading;
-  const lineHeight = Math.round(1.1 * fontSize);
+  const styles = useStyles(createStyles);
+  const [letter, accidental = '\u00A0'] = spellPitchClass(
+    reading.targetMidi,
+    tuning,
+  );
+  const color = reading.status === 'stale' ? 'mutedText' : 'text';
+  const getTextProps = scale => ({
+    variant: 'title',
+    allowFontScaling: false,
+    style: {fontSize: scale * fontSize, lineHeight: 1.12 * scale * fontSize},
+  });
+
   return (
-    <Text
+    <View
+      accessible
+      role="status"
       aria-live="polite"
       aria-label={formatAnnouncement(reading, tuning)}
-      variant="title"
-      color={status === 'stale' ? 'mutedText' : 'text'}
-      allowFontScaling={false}
-      style={{fontSize, lineHeight}}>
-      {spellPitchClass(targetMidi, tuning)}
-      <Text
-        variant="title"
-        color="mutedText"
-        allowFontScaling={false}
-        style={{fontSize: 0.42 * fontSize, lineHeight}}>
-        {getOctave(targetMidi)}
+      style={styles.noteName}>
+      <Text color={color} {...getTextProps(1)}>
+        {letter}
       </Text>
-    </Text>
+      <View>
+        <Text color={color} {...getTextProps(0.42)}>
+          {accidental}
+        </Text>
+        <Text color="mutedText" {...getTextProps(0.42)}>
+          {getOctave(reading.targetMidi)}
+        </Text>
+      </View>
+    </View>
   );
 }
 

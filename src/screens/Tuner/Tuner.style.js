@@ -19,6 +19,7 @@ export default ({colors}) => ({
 
   readout: {gap: 2},
   note: centered,
+  noteName: {flexDirection: 'row', alignItems: 'center', gap: 2},
   traceLabel: {position: 'absolute', top: 4, left: 10},
 
   strings: {flexDirection: 'row', justifyContent: 'center'},

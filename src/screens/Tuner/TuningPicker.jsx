@@ -8,16 +8,20 @@ import Sheet from '../../components/common/Sheet';
 import {formatStrings} from '../../domain/tuner/tunerText';
 import {TUNINGS} from '../../domain/tuner/tunings';
 
-function TuningRow({tuning, ...props}) {
-  const subtitle = [tuning.name, formatStrings(tuning)]
-    .filter(Boolean)
-    .join(' · ');
+const joinParts = (...parts) => parts.filter(Boolean).join(' · ');
+
+function TuningOption({tuning, isSelected, onPress}) {
+  const strings = formatStrings(tuning);
   return (
     <ListRow
+      role="radio"
+      aria-label={`${tuning.instrument}, ${tuning.name}`}
+      aria-checked={isSelected}
       icon={tuning.icon}
-      title={tuning.instrument}
-      subtitle={subtitle}
-      {...props}
+      title={joinParts(tuning.instrument, strings && tuning.name)}
+      subtitle={strings || tuning.name}
+      trailing={isSelected ? <Icon name="check" color="accent" /> : null}
+      onPress={onPress}
     />
   );
 }
@@ -33,8 +37,10 @@ export default function TuningPicker({tuning, onSelect}) {
 
   return (
     <Card isPadded={false}>
-      <TuningRow
-        tuning={tuning}
+      <ListRow
+        icon={tuning.icon}
+        title={tuning.instrument}
+        subtitle={joinParts(tuning.name, formatStrings(tuning))}
         aria-label={`Instrument: ${tuning.instrument}, ${tuning.name}`}
         trailing={<Icon name="chevron-down" />}
         onPress={() => setIsOpen(true)}
@@ -46,17 +52,10 @@ export default function TuningPicker({tuning, onSelect}) {
         <View role="radiogroup">
           <ListGroup>
             {TUNINGS.map(option => (
-              <TuningRow
+              <TuningOption
                 key={option.id}
                 tuning={option}
-                role="radio"
-                aria-label={`${option.instrument}, ${option.name}`}
-                aria-checked={option === tuning}
-                trailing={
-                  option === tuning ? (
-                    <Icon name="check" color="accent" />
-                  ) : null
-                }
+                isSelected={option === tuning}
                 onPress={() => handleSelect(option.id)}
               />
             ))}
