@@ -12,6 +12,6 @@ export default StyleSheet.create({
   chips: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 8},
   chip: {flexBasis: '22%', flexGrow: 1},
   saveForm: {flexDirection: 'row', alignItems: 'flex-end', gap: 8},
-  saveButton: {minHeight: 48},
+  saveButton: {minHeight: 46},
   setupRow: {flexDirection: 'row', alignItems: 'center', paddingRight: 6},
 });

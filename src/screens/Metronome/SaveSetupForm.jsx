@@ -6,7 +6,6 @@ import Button from '../../components/common/Button';
 import TextField from '../../components/common/TextField';
 import {showToast} from '../../components/common/Toast/showToast';
 import {MAX_PRESET_NAME_LENGTH} from '../../domain/metronome/metronomeSetup';
-import {formatSetup} from '../../domain/metronome/metronomeText';
 import {flushStore} from '../../stores/flushStore';
 import {
   selectMetronomeSetup,
@@ -36,8 +35,7 @@ export default function SaveSetupForm() {
     <View style={styles.saveForm}>
       <TextField
         isInSheet
-        label={`Save ${formatSetup(setup)} as`}
-        aria-label="Setup name"
+        label="Save the current setup as"
         placeholder="Name of the piece"
         value={text}
         maxLength={MAX_PRESET_NAME_LENGTH}

@@ -6,18 +6,16 @@ import styles from './Metronome.style';
 
 /**
  * A labelled Stepper, with a slider under it if `hasSlider`.
- * @param {{label: string, value: number, unit?: string, range: {min: number, max: number}}} props
+ * @param {{label: string, value: number, range: {min: number, max: number}}} props
  */
 export default function StepperField({
   label,
   value,
-  unit,
   range,
   hasSlider = false,
   onChange,
 }) {
-  const valueText = unit ? `${value} ${unit}` : String(value);
-  const control = {...range, value, valueText, onChange};
+  const control = {...range, value, onChange};
   return (
     <View>
       <View style={styles.field}>

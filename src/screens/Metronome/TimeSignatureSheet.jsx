@@ -63,7 +63,7 @@ export default function TimeSignatureSheet({isVisible, num, den, onClose}) {
         onChange={value => changeSignature({den: value})}
       />
       <Text variant="detail" color="mutedText">
-        The tempo counts {getBeatUnitName(den)}. To accent a beat, tap its dot.
+        The tempo counts {getBeatUnitName(den)}. Tap a beat to accent it.
       </Text>
     </Sheet>
   );

@@ -13,11 +13,11 @@ import {
 } from '../../stores/slices/metronome';
 import StepperField from './StepperField';
 
-const TEMPO_FIELD = {unit: 'BPM', range: BPM_RANGE, hasSlider: true};
+const TEMPO_FIELD = {range: BPM_RANGE, hasSlider: true};
 const FIELDS = {
   startBpm: {...TEMPO_FIELD, label: 'Start tempo'},
   endBpm: {...TEMPO_FIELD, label: 'End tempo'},
-  step: {label: 'Step', unit: 'BPM', range: TRAINER_STEP_RANGE_BPM},
+  step: {label: 'Tempo step', range: TRAINER_STEP_RANGE_BPM},
   barsPerStep: {label: 'Bars per step', range: BARS_PER_STEP_RANGE},
 };
 
@@ -35,7 +35,7 @@ export default function TrainerSheet({isVisible, onClose}) {
     <Sheet isVisible={isVisible} title="Tempo trainer" onClose={onClose}>
       <Text variant="detail" color="mutedText">
         The tempo moves one step at a time, faster or slower, and then stays at
-        the end tempo.
+        the end tempo. Tempos are in BPM.
       </Text>
       {Object.entries(FIELDS).map(([name, field]) => (
         <StepperField

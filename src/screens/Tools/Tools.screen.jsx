@@ -4,8 +4,10 @@ import TabHeader from '../../components/common/TabHeader';
 import {formatSetup} from '../../domain/metronome/metronomeText';
 import {useStyles} from '../../hooks/useStyles';
 import ROUTE_NAME from '../../navigator/config/routeName';
+import {selectLevelReadings} from '../../stores/slices/levelReadings';
 import {selectMetronomeSetup} from '../../stores/slices/metronome';
 import {selectSettings} from '../../stores/slices/settings';
+import {selectTuningId} from '../../stores/slices/tuner';
 import ToolCard from './ToolCard';
 import {
   MeterIllustration,
@@ -13,11 +15,14 @@ import {
   TunerIllustration,
 } from './ToolIllustrations';
 import createStyles from './Tools.style';
+import {formatLastReading, formatTunerSetup} from './toolSubtitles';
 
 export default function ToolsScreen({navigation}) {
   const styles = useStyles(createStyles);
   const {a4Hz} = useSelector(selectSettings);
+  const tuningId = useSelector(selectTuningId);
   const metronomeSetup = useSelector(selectMetronomeSetup);
+  const [lastReading] = useSelector(selectLevelReadings);
 
   return (
     <Screen
@@ -26,7 +31,7 @@ export default function ToolsScreen({navigation}) {
       contentStyle={styles.content}>
       <ToolCard
         title="Tuner"
-        subtitle={`A4 ${a4Hz} Hz`}
+        subtitle={formatTunerSetup(tuningId, a4Hz)}
         onPress={() => navigation.navigate(ROUTE_NAME.Tuner)}>
         <TunerIllustration />
       </ToolCard>
@@ -38,7 +43,7 @@ export default function ToolsScreen({navigation}) {
       </ToolCard>
       <ToolCard
         title="Sound Meter"
-        subtitle="Measure how loud it is around you"
+        subtitle={formatLastReading(lastReading, new Date())}
         onPress={() => navigation.navigate(ROUTE_NAME.SoundMeter)}>
         <MeterIllustration />
       </ToolCard>

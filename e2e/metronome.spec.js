@@ -1,0 +1,69 @@
+const {expect, launchApp, pressControl, test} = require('./support/app');
+const {recordOutputOnsets} = require('./support/recordOutputOnsets');
+
+const MAX_ERROR_MS = 2;
+// A busy machine stalls the page, and the metronome then drops clicks by design.
+const MIN_HEARD_FRACTION = 0.8;
+
+async function openMetronome(page) {
+  await launchApp(page);
+  await pressControl(page, 'Tools', 'tab');
+  await pressControl(page, /^Metronome/);
+  return recordOutputOnsets(page);
+}
+
+function pressRepeatedly(page, name, clickCount) {
+  return page.getByRole('button', {name, exact: true}).click({clickCount});
+}
+
+/** Waits for the clicks that `intervalsMs` describes, and checks their rendered times. */
+async function expectClickIntervals(readOnsets, intervalsMs) {
+  let endMs = 0;
+  const expectedMs = [0, ...intervalsMs.map(value => (endMs += value))];
+  await expect
+    .poll(async () => (await readOnsets()).pop() ?? 0, {timeout: 40_000})
+    .toBeGreaterThan(endMs - MAX_ERROR_MS);
+
+  const errorsMs = (await readOnsets())
+    .filter(timeMs => timeMs < endMs + MAX_ERROR_MS)
+    .map(timeMs => Math.min(...expectedMs.map(ms => Math.abs(ms - timeMs))));
+  expect(Math.max(...errorsMs)).toBeLessThan(MAX_ERROR_MS);
+  expect(errorsMs.length).toBeGreaterThan(
+    MIN_HEARD_FRACTION * expectedMs.length,
+  );
+}
+
+test('acceptance check 5: the trainer reaches 80 BPM after 4 bars and holds', async ({
+  page,
+}) => {
+  const readOnsets = await openMetronome(page);
+  await pressControl(page, /^Edit tempo trainer/);
+  await pressRepeatedly(page, 'Decrease start tempo', 30);
+  await pressRepeatedly(page, 'Decrease end tempo', 50);
+  await pressRepeatedly(page, 'Decrease bars per step', 2);
+  await pressControl(page, 'Use trainer');
+  await expect(page.getByText('60 → 80 BPM · +10 every 2 bars')).toBeVisible();
+
+  await pressControl(page, 'Start');
+
+  const barTempos = [60, 60, 70, 70, 80, 80, 80];
+  await expectClickIntervals(
+    readOnsets,
+    barTempos.flatMap(bpm => Array(4).fill(60_000 / bpm)),
+  );
+  await expect(
+    page.getByRole('slider', {name: 'Tempo', exact: true}),
+  ).toHaveAttribute('aria-valuenow', '80');
+});
+
+test('rendered sixteenths at 137 BPM are spaced within 2 ms', async ({
+  page,
+}) => {
+  const readOnsets = await openMetronome(page);
+  await pressRepeatedly(page, 'Faster', 47);
+  await pressControl(page, '16ths', 'radio');
+
+  await pressControl(page, 'Start');
+
+  await expectClickIntervals(readOnsets, Array(32).fill(60_000 / 137 / 4));
+});
