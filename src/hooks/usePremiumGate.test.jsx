@@ -1,8 +1,13 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {createFakeServices} from '../../dev/createFakeServices';
 import {createFakeBilling} from '../../dev/fakeBilling';
-import {pressControl, renderApp} from '../../dev/testing/renderApp';
+import {
+  advanceTime,
+  pressControl,
+  renderApp,
+} from '../../dev/testing/renderApp';
 import Button from '../components/common/Button';
+import {saveLayer} from '../stores/slices/layers/thunks';
 import {usePremiumGate} from './usePremiumGate';
 
 const mockUseTabContent = jest.fn();
@@ -16,21 +21,37 @@ jest.mock(
     },
 );
 
-async function pressGatedButton(callGate, billing = createFakeBilling()) {
+const createLayerAction = (_, index) =>
+  saveLayer({
+    title: `Melody ${index + 1}`,
+    author: '',
+    origin: 'mine',
+    locked: false,
+    tempoBpm: 120,
+    lyricsVisible: true,
+    notes: [{startMs: 0, durationMs: 500, midi: 69, lyric: null}],
+  });
+
+async function pressGatedButton(
+  callGate,
+  {billing = createFakeBilling(), layerCount = 0} = {},
+) {
   mockUseTabContent.mockImplementation(function useTabContent() {
     const gate = usePremiumGate();
     return <Button label="Start" onPress={() => callGate(gate)} />;
   });
-  await renderApp({services: createFakeServices({billing})});
+  await renderApp({
+    services: createFakeServices({billing}),
+    actions: Array.from({length: layerCount}, createLayerAction),
+  });
   await pressControl('Start');
 }
 
 async function startPremiumAction(feature, billing) {
   const action = jest.fn();
-  await pressGatedButton(
-    gate => gate.runPremiumAction(feature, action),
+  await pressGatedButton(gate => gate.runPremiumAction(feature, action), {
     billing,
-  );
+  });
   return action;
 }
 
@@ -83,4 +104,34 @@ test('discards the action when the paywall is closed', async () => {
   await pressControl('Subscribe');
 
   expect(action).not.toHaveBeenCalled();
+});
+
+test.each([
+  [2, 1],
+  [3, 0],
+])(
+  'with %d layers, a free user runs a layer creation %d times',
+  async (layerCount, callCount) => {
+    const action = jest.fn();
+    await pressGatedButton(gate => gate.runLayerCreation(action), {layerCount});
+    expect(action).toHaveBeenCalledTimes(callCount);
+  },
+);
+
+test('a downgrade restores the layer limit and deletes no layer', async () => {
+  const action = jest.fn();
+  const billing = createFakeBilling({isSubscribed: true});
+  await pressGatedButton(gate => gate.runLayerCreation(action), {
+    billing,
+    layerCount: 4,
+  });
+
+  act(() => billing.setSubscription(null));
+  await advanceTime(0);
+  await pressControl('Start');
+  await pressControl('Close');
+  await pressControl('Library', 'tab');
+
+  expect(action).toHaveBeenCalledTimes(1);
+  expect(screen.getAllByText(/^Melody \d$/)).toHaveLength(4);
 });

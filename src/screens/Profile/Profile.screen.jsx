@@ -3,20 +3,20 @@ import ListRow from '../../components/common/ListRow';
 import Screen from '../../components/common/Screen';
 import TabHeader from '../../components/common/TabHeader';
 import Text from '../../components/common/Text';
-import {useNow} from '../../hooks/useNow';
+import {useToday} from '../../hooks/useToday';
 import ROUTE_NAME from '../../navigator/config/routeName';
 import ProfileStats from './ProfileStats';
 import SubscriptionCard from './SubscriptionCard';
 import {useProfileLinks} from './useProfileLinks';
 
 export default function ProfileScreen({navigation}) {
-  const now = useNow();
+  const today = useToday();
   const {composeFeedback, openStorePage, openSubscriptions} = useProfileLinks();
 
   return (
     <Screen isTab header={<TabHeader title="Profile" />}>
-      <SubscriptionCard now={now} onManage={openSubscriptions} />
-      <ProfileStats now={now} />
+      <SubscriptionCard today={today} onManage={openSubscriptions} />
+      <ProfileStats today={today} />
       <ListGroup>
         <ListRow
           icon="chart-line"

@@ -3,16 +3,16 @@ import {getGraceEndMs} from '../../domain/entitlement/entitlementRules';
 
 const formatDate = date => format(date, 'd MMM yyyy');
 
-function describeOffline(entitlement, now) {
+function describeOffline(entitlement, today) {
   if (!entitlement.premium) {
     return 'The store is out of reach. If you subscribe, Premium returns when you are back online.';
   }
-  return now < new Date(entitlement.expiresAt)
+  return today < new Date(entitlement.expiresAt)
     ? 'The store is out of reach. Premium stays on.'
     : `The store is out of reach. Go online by ${formatDate(getGraceEndMs(entitlement))} to keep Premium.`;
 }
 
-function describePlan(entitlement, now) {
+function describePlan(entitlement, today) {
   const {premium, inTrial, isExpiryEstimated} = entitlement;
   if (!premium) {
     return {title: 'Free plan', detail: 'Pitch detection, tuner and metronome'};
@@ -24,7 +24,7 @@ function describePlan(entitlement, now) {
   return {
     title: 'Premium',
     detail:
-      isExpiryEstimated || expiry <= now
+      isExpiryEstimated || expiry <= today
         ? 'Every feature is unlocked'
         : `Paid until ${formatDate(expiry)}`,
   };
@@ -32,14 +32,14 @@ function describePlan(entitlement, now) {
 
 /**
  * @param {import('../../domain/entitlement/entitlementRules').Entitlement} entitlement
- * @param {Date} now
+ * @param {Date} today
  * @returns {{title: string, detail: string, offlineMessage: string | null}}
  */
-export function describeSubscription(entitlement, now) {
+export function describeSubscription(entitlement, today) {
   return {
-    ...describePlan(entitlement, now),
+    ...describePlan(entitlement, today),
     offlineMessage: entitlement.isOffline
-      ? describeOffline(entitlement, now)
+      ? describeOffline(entitlement, today)
       : null,
   };
 }
