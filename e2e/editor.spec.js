@@ -44,6 +44,29 @@ async function saveWithTitle(page, title, buttonName) {
   await expect(getNoteGrid(page)).toBeHidden();
 }
 
+test('acceptance check 3: a drawn 2 s note at midi 69, sung at 440 Hz, scores at least 90% and appears in History', async ({
+  page,
+}) => {
+  await openBlankEditor(page, {input: 'tone', toneHz: 440});
+  await dragMouse(page, [0, 'A4'], [4, 'A4']);
+  await expectGridText(page, 'Note 1 of 1, A4, 2 s');
+  await saveWithTitle(page, 'Concert A', 'Save and practise');
+
+  await pressControl(page, 'Record');
+  // The position reaches the layer's duration, which is shown beside it.
+  await expect(page.getByText('0:02', {exact: true})).toHaveCount(2, {
+    timeout: 15_000,
+  });
+  await pressControl(page, 'Stop');
+
+  await expect(page.getByLabel(/^Accuracy, (9\d|100)%$/)).toBeVisible();
+  await pressControl(page, 'Back');
+  await pressControl(page, 'History');
+  await expect(
+    page.getByRole('button', {name: /^Concert A, .*Accuracy, (9\d|100)%$/}),
+  ).toBeVisible();
+});
+
 test('a melody is drawn, edited, given lyrics and found again after a relaunch', async ({
   page,
 }) => {
@@ -71,6 +94,24 @@ test('a melody is drawn, edited, given lyrics and found again after a relaunch',
   await pressControl(page, 'Edit');
   await pressControl(page, 'Lyrics');
   await expectGridText(page, 'Note 1 of 2, E4, 0.5 s, A-');
+});
+
+test('a stroke held beyond the right edge scrolls and lengthens the note', async ({
+  page,
+}) => {
+  await openBlankEditor(page);
+  const {x, y} = await locateCell(page, 0, 'A4');
+
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(page.viewportSize().width - 2, y, {steps: 40});
+  await expect(
+    getNoteGrid(page).getByText('3', {exact: true}),
+  ).toBeInViewport();
+  await page.mouse.up();
+
+  // The view is under 3 s wide.
+  await expectGridText(page, /A4, [3-9][.\d]* s$/);
 });
 
 test('the Move tool scrolls from an empty cell', async ({page}) => {

@@ -15,9 +15,11 @@ const FOLLOW_GAIN = 0.2;
 /** The playback position. The view follows it while `isPlaying`. */
 export default function Playhead({camera, playheadMs, isPlaying}) {
   const styles = useStyles(createStyles);
+  // A reaction that captured `camera` would also run on each scroll, including its own.
+  const {beatMs} = camera;
 
   useAnimatedReaction(
-    () => playheadMs.get() / camera.beatMs,
+    () => playheadMs.get() / beatMs,
     beat => {
       if (!isPlaying) {
         return;
@@ -33,7 +35,7 @@ export default function Playhead({camera, playheadMs, isPlaying}) {
     },
   );
   const animatedStyle = useAnimatedStyle(() => {
-    const beat = playheadMs.get() / camera.beatMs - camera.scrollBeat.get();
+    const beat = playheadMs.get() / beatMs - camera.scrollBeat.get();
     const translateX = PLOT_PADDING + beat * camera.beatWidth.get();
     return {transform: [{translateX}]};
   });
