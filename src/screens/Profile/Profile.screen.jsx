@@ -3,20 +3,20 @@ import ListRow from '../../components/common/ListRow';
 import Screen from '../../components/common/Screen';
 import TabHeader from '../../components/common/TabHeader';
 import Text from '../../components/common/Text';
-import {useToday} from '../../hooks/useToday';
+import {useNow} from '../../hooks/useNow';
 import ROUTE_NAME from '../../navigator/config/routeName';
 import ProfileStats from './ProfileStats';
 import SubscriptionCard from './SubscriptionCard';
 import {useProfileLinks} from './useProfileLinks';
 
 export default function ProfileScreen({navigation}) {
-  const today = useToday();
+  const now = useNow();
   const {composeFeedback, openStorePage, openSubscriptions} = useProfileLinks();
 
   return (
     <Screen isTab header={<TabHeader title="Profile" />}>
-      <SubscriptionCard today={today} onManage={openSubscriptions} />
-      <ProfileStats today={today} />
+      <SubscriptionCard now={now} onManage={openSubscriptions} />
+      <ProfileStats now={now} />
       <ListGroup>
         <ListRow
           icon="chart-line"

@@ -12,11 +12,11 @@ import {selectSettings} from '../../stores/slices/settings';
 
 const DAYS_PER_WEEK = 7;
 
-export default function ProfileStats({today}) {
+export default function ProfileStats({now}) {
   const navigation = useNavigation();
   const logs = useSelector(selectPracticeLogs);
   const vocalRange = useSelector(state => selectSettings(state).vocalRange);
-  const streakDays = computeStreakDays(logs, today);
+  const streakDays = computeStreakDays(logs, now);
 
   return (
     <StatRow
@@ -28,7 +28,7 @@ export default function ProfileStats({today}) {
         },
         {
           label: 'This week',
-          value: Math.round(computeRecentMinutes(logs, today, DAYS_PER_WEEK)),
+          value: Math.round(computeRecentMinutes(logs, now, DAYS_PER_WEEK)),
           unit: 'min',
         },
         {

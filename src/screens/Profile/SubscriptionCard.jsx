@@ -13,13 +13,13 @@ import {selectEntitlement} from '../../stores/slices/entitlement';
 import {describeSubscription} from './describeSubscription';
 import styles from './Profile.style';
 
-export default function SubscriptionCard({today, onManage}) {
+export default function SubscriptionCard({now, onManage}) {
   const navigation = useNavigation();
   const entitlement = useSelector(selectEntitlement);
   const {offer} = useOffer();
   const {title, detail, offlineMessage} = describeSubscription(
     entitlement,
-    today,
+    now,
   );
 
   return (

@@ -3,16 +3,16 @@ import {getGraceEndMs} from '../../domain/entitlement/entitlementRules';
 
 const formatDate = date => format(date, 'd MMM yyyy');
 
-function describeOffline(entitlement, today) {
+function describeOffline(entitlement, now) {
   if (!entitlement.premium) {
     return 'The store is out of reach. If you subscribe, Premium returns when you are back online.';
   }
-  return today < new Date(entitlement.expiresAt)
+  return now < new Date(entitlement.expiresAt)
     ? 'The store is out of reach. Premium stays on.'
     : `The store is out of reach. Go online by ${formatDate(getGraceEndMs(entitlement))} to keep Premium.`;
 }
 
-function describePlan(entitlement, today) {
+function describePlan(entitlement, now) {
   const {premium, inTrial, isExpiryEstimated} = entitlement;
   if (!premium) {
     return {title: 'Free plan', detail: 'Pitch detection, tuner and metronome'};
@@ -24,7 +24,7 @@ function describePlan(entitlement, today) {
   return {
     title: 'Premium',
     detail:
-      isExpiryEstimated || expiry <= today
+      isExpiryEstimated || expiry <= now
         ? 'Every feature is unlocked'
         : `Paid until ${formatDate(expiry)}`,
   };
@@ -32,14 +32,14 @@ function describePlan(entitlement, today) {
 
 /**
  * @param {import('../../domain/entitlement/entitlementRules').Entitlement} entitlement
- * @param {Date} today
+ * @param {Date} now
  * @returns {{title: string, detail: string, offlineMessage: string | null}}
  */
-export function describeSubscription(entitlement, today) {
+export function describeSubscription(entitlement, now) {
   return {
-    ...describePlan(entitlement, today),
+    ...describePlan(entitlement, now),
     offlineMessage: entitlement.isOffline
-      ? describeOffline(entitlement, today)
+      ? describeOffline(entitlement, now)
       : null,
   };
 }
