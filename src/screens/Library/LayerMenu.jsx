@@ -17,8 +17,8 @@ const RESTRICTION_TEXT = {
     duplicate: 'Its author has prohibited copies',
   },
   lockedBySelf: {
-    edit: 'Open View and turn off “Prohibit editing”',
-    duplicate: 'Turn off “Prohibit editing” first',
+    edit: 'Choose View to unlock it first',
+    duplicate: 'Choose View to unlock it first',
   },
 };
 
