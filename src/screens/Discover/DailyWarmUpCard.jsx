@@ -1,4 +1,3 @@
-import {useEffect, useState} from 'react';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import GradientFill from '../../components/common/GradientFill';
@@ -6,30 +5,18 @@ import Icon from '../../components/common/Icon';
 import Text from '../../components/common/Text';
 import Touchable from '../../components/common/Touchable';
 import {getDailyWarmUp} from '../../domain/warmUps/getDailyWarmUp';
-import {useIsScreenActive} from '../../hooks/useIsScreenActive';
+import {useNow} from '../../hooks/useNow';
 import {useOpenPractice} from '../../hooks/useOpenPractice';
 import {useStyles} from '../../hooks/useStyles';
 import {selectWarmUpSummaries} from '../../stores/slices/layers';
 import createStyles from './Discover.style';
-
-/** Returns the time at which the screen last became active, since a tab can stay mounted for days. */
-function useActivationDate() {
-  const isActive = useIsScreenActive();
-  const [date, setDate] = useState(() => new Date());
-  useEffect(() => {
-    if (isActive) {
-      setDate(new Date());
-    }
-  }, [isActive]);
-  return date;
-}
 
 export default function DailyWarmUpCard() {
   const styles = useStyles(createStyles);
   const openPractice = useOpenPractice();
   const warmUps = useSelector(selectWarmUpSummaries);
   const vocalRange = useSelector(state => state.settings.vocalRange);
-  const warmUp = getDailyWarmUp(warmUps, vocalRange, useActivationDate());
+  const warmUp = getDailyWarmUp(warmUps, vocalRange, useNow());
   const minuteCount = Math.max(1, Math.round(warmUp.durationMs / 60_000));
   const detail = `${minuteCount} min · ${vocalRange ? 'Fitted to your range' : warmUp.goal}`;
 

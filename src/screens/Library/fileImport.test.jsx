@@ -11,10 +11,9 @@ import {crypto as deviceCrypto} from '../../services/device/crypto';
 import {encodeLayerFile} from '../../services/layerFiles/layerFileCodec';
 
 // Web Crypto resolves on another thread, which fake timers cannot advance. Node's cipher is synchronous.
-jest.mock('react-native-quick-crypto', () => ({
-  ...require('node:crypto'),
-  Buffer: require('node:buffer').Buffer,
-}));
+jest.mock('react-native-quick-crypto', () =>
+  require('../../../dev/libraryFakes/quickCrypto'),
+);
 
 const DAMAGED_TEXT = 'This file is damaged or from a newer version';
 const EMPTY_TEXT = 'Draw your first melody';
@@ -168,6 +167,6 @@ describe('"Open with"', () => {
     });
     await advanceTime(1000);
 
-    expect(screen.getByText('Round')).toBeVisible();
+    expect(screen.getByDisplayValue('Round')).toBeVisible();
   });
 });

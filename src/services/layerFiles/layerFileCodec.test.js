@@ -13,11 +13,9 @@ import {crypto as deviceCrypto} from '../device/crypto';
 import {decodeJson, encodeJson} from '../storage/jsonCodec';
 import {decodeLayerFile, encodeLayerFile} from './layerFileCodec';
 
-// The library implements Node's API.
-jest.mock('react-native-quick-crypto', () => ({
-  ...require('node:crypto'),
-  Buffer: require('node:buffer').Buffer,
-}));
+jest.mock('react-native-quick-crypto', () =>
+  require('../../../dev/libraryFakes/quickCrypto'),
+);
 
 const V1_FILE = new Uint8Array(
   readFileSync(join(__dirname, 'fixtures/v1.pitchline')),

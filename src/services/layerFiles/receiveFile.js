@@ -3,7 +3,7 @@ import {AppError} from '../../domain/errors/AppError';
 import {hasLayerFileHeader} from '../../domain/layerFile/layerFileEnvelope';
 import {detectMelodyFormat} from '../../domain/melodyImport/detectMelodyFormat';
 
-export const MAX_IMPORT_SIZE_BYTES = 10 * BYTES_PER_MB;
+const MAX_IMPORT_SIZE_BYTES = 10 * BYTES_PER_MB;
 
 const IMPORT_DIRECTORY = 'cache/imports';
 
