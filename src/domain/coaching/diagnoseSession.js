@@ -114,11 +114,11 @@ function detectLateOnsets(sungNotes) {
   return amount && {errorPattern: 'lateOnset', amount};
 }
 
-// The specific patterns precede the bias, which each of them also produces.
+// A pattern precedes those that it can cause: drift lowers long notes, which leaps often reach.
 const DETECTORS = [
   detectDistantPitch,
-  detectFlatLeaps,
   detectDrift,
+  detectFlatLeaps,
   detectBias,
   detectLateOnsets,
 ];

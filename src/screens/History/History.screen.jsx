@@ -121,8 +121,7 @@ export default function HistoryScreen({navigation}) {
       <Button
         variant="destructive"
         icon="trash-can-outline"
-        label="Delete"
-        aria-label="Delete selected takes"
+        label={`Delete ${selectedCount}`}
         disabled={selectedCount === 0 || isDeleting}
         onPress={deleteSelection}
         style={styles.action}

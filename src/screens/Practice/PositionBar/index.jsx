@@ -33,10 +33,11 @@ function findTouchedEdge(loop, timeMs, reachMs) {
   return timeMs < (loop.startMs + loop.endMs) / 2 ? 'startMs' : 'endMs';
 }
 
-function TimeLabel({timeMs}) {
+function TimeLabel({timeMs, testID}) {
   const styles = useStyles(createStyles);
   return (
     <Text
+      testID={testID}
       aria-hidden
       variant="caption"
       color="mutedText"
@@ -52,7 +53,7 @@ function CurrentTime({time, timeline}) {
   const seconds = useObservable(time, timeMs =>
     Math.floor(timeline.getLayerPositionMs(timeMs) / 1000),
   );
-  return <TimeLabel timeMs={seconds * 1000} />;
+  return <TimeLabel testID="layer-position" timeMs={seconds * 1000} />;
 }
 
 /** The progress indicator and the loop's ends. All three can be dragged, and snap to notes. */
