@@ -35,21 +35,33 @@ export function createReadingAccumulator() {
   let maxPower = 0;
   let isClipped = false;
 
+  function addPower(power) {
+    measuredCount += 1;
+    powerSum += power;
+    minPower = Math.min(minPower, power);
+    maxPower = Math.max(maxPower, power);
+  }
+
+  function finishSecond() {
+    // After start-up, a whole second of dropouts is real silence, such as that of a noise gate.
+    if (measuredCount > 0 && pendingBlocks.every(({hasDropout}) => hasDropout)) {
+      pendingBlocks.forEach(() => addPower(0));
+    }
+    secondPowers.push(computeMeanPower(pendingBlocks));
+    pendingBlocks = [];
+  }
+
   return {
     /** @param {import('./measureBlock').LevelBlock} block */
     addBlock(block) {
       blockCount += 1;
       isClipped ||= block.isClipped;
       if (!block.hasDropout) {
-        measuredCount += 1;
-        powerSum += block.power;
-        minPower = Math.min(minPower, block.power);
-        maxPower = Math.max(maxPower, block.power);
+        addPower(block.power);
       }
       pendingBlocks.push(block);
       if (pendingBlocks.length === BLOCKS_PER_SECOND) {
-        secondPowers.push(computeMeanPower(pendingBlocks));
-        pendingBlocks = [];
+        finishSecond();
       }
     },
 

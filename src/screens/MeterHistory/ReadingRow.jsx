@@ -71,7 +71,8 @@ export default function ReadingRow({reading, isLast, onOpen, onDelete}) {
                 {averageText}
               </Text>
             }
-            onPress={() => onOpen(reading)}
+            // A swipe, and the tap that closes it, can also end as a press.
+onPress={() => !isSwiped && onOpen(reading)}
           />
         </View>
       </ReanimatedSwipeable>

@@ -1,6 +1,7 @@
 import {useWindowDimensions, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import Chip from '../../components/common/Chip';
+import IconButton from '../../components/common/IconButton';
 import Text from '../../components/common/Text';
 import {describeLevel} from '../../domain/meter/soundLevel';
 import {useObservable} from '../../hooks/useObservable';
@@ -66,12 +67,7 @@ export default function LevelReadout({levels, onCalibrate}) {
       <LevelFigure levels={levels} />
       <View style={styles.statusRow}>
         <LevelStatus levels={levels} />
-        <Chip
-          icon="tune-variant"
-          label="Calibrate"
-          isActive={!isMeterCalibrated}
-          onPress={onCalibrate}
-        />
+        {isMeterCalibrated ? <IconButton icon="tune-variant" label="Calibrate" variant="plain" onPress={onCalibrate} style={styles.recalibrateButton} /> : <Chip icon="tune-variant" label="Calibrate" isActive onPress={onCalibrate} />}
       </View>
     </View>
   );

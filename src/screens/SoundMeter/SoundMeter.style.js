@@ -1,4 +1,5 @@
 import {StyleSheet} from 'react-native';
+import {SIZES} from '../../constants/theme';
 
 export default StyleSheet.create({
   content: {gap: 8, paddingBottom: 0},
@@ -9,10 +10,13 @@ export default StyleSheet.create({
   statusRow: {
     alignSelf: 'stretch',
     flexDirection: 'row',
+    minHeight: SIZES.touchTarget,
     alignItems: 'center',
-    gap: 8,
+    justifyContent: 'center',
+    gap: 10,
   },
-  status: {flex: 1},
+  status: {flexShrink: 1},
+  recalibrateButton: {position: 'absolute', right: 0},
   chartCard: {flexGrow: 1, gap: 2, paddingVertical: 10},
   chart: {flexGrow: 1, minHeight: 64},
 });

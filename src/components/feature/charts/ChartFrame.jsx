@@ -12,7 +12,7 @@ import createStyles from './style';
  * @property {string} summary The accessible name, which describes the data.
  * @property {[number, number]} yDomain
  * @property {{value: number, label: string}[]} [yTicks]
- * @property {{index: number, label: string}[]} [xTicks]
+ * @property {{index: number, label: string}[]} [xTicks] `index` may be fractional.
  * @property {{index: number, valueText: string, onChange: (index: number) => void}} [selection]
  *   Makes the chart respond to touch.
  * @property {object} [style] Must give the chart a height.
