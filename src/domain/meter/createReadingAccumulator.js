@@ -44,7 +44,10 @@ export function createReadingAccumulator() {
 
   function finishSecond() {
     // After start-up, a whole second of dropouts is real silence, such as that of a noise gate.
-    if (measuredCount > 0 && pendingBlocks.every(({hasDropout}) => hasDropout)) {
+    if (
+      measuredCount > 0 &&
+      pendingBlocks.every(({hasDropout}) => hasDropout)
+    ) {
       pendingBlocks.forEach(() => addPower(0));
     }
     secondPowers.push(computeMeanPower(pendingBlocks));

@@ -72,7 +72,7 @@ export default function ReadingRow({reading, isLast, onOpen, onDelete}) {
               </Text>
             }
             // A swipe, and the tap that closes it, can also end as a press.
-onPress={() => !isSwiped && onOpen(reading)}
+            onPress={() => !isSwiped && onOpen(reading)}
           />
         </View>
       </ReanimatedSwipeable>

@@ -67,7 +67,22 @@ export default function LevelReadout({levels, onCalibrate}) {
       <LevelFigure levels={levels} />
       <View style={styles.statusRow}>
         <LevelStatus levels={levels} />
-        {isMeterCalibrated ? <IconButton icon="tune-variant" label="Calibrate" variant="plain" onPress={onCalibrate} style={styles.recalibrateButton} /> : <Chip icon="tune-variant" label="Calibrate" isActive onPress={onCalibrate} />}
+        {isMeterCalibrated ? (
+          <IconButton
+            icon="tune-variant"
+            label="Calibrate"
+            variant="plain"
+            onPress={onCalibrate}
+            style={styles.recalibrateButton}
+          />
+        ) : (
+          <Chip
+            icon="tune-variant"
+            label="Calibrate"
+            isActive
+            onPress={onCalibrate}
+          />
+        )}
       </View>
     </View>
   );

@@ -5,17 +5,22 @@ import styles from './style';
 
 const MAX_POINT_COUNT = 150;
 const MAX_TICK_COUNT = 5;
-const TICK_INTERVALS_S = [1, 2, 5, 10, 15, 30, 60, 120, 300, 600, 900, 1800, 3600, 7200];
+const TICK_INTERVALS_S = [
+  1, 2, 5, 10, 15, 30, 60, 120, 300, 600, 900, 1800, 3600, 7200,
+];
 
 /** Returns ticks at round times. The start of the reading is the left edge of column 0. */
 function createTimeTicks(durationS, pointCount) {
   const intervalS = TICK_INTERVALS_S.find(
     candidate => durationS / candidate <= MAX_TICK_COUNT,
   );
-  return Array.from({length: Math.ceil(durationS / intervalS)}, (_, tickIndex) => ({
-    index: (pointCount * tickIndex * intervalS) / durationS - 0.5,
-    label: formatDuration(1000 * tickIndex * intervalS),
-  }));
+  return Array.from(
+    {length: Math.ceil(durationS / intervalS)},
+    (_, tickIndex) => ({
+      index: (pointCount * tickIndex * intervalS) / durationS - 0.5,
+      label: formatDuration(1000 * tickIndex * intervalS),
+    }),
+  );
 }
 
 /** @param {{curve: number[]}} props One level per second. */
