@@ -15,7 +15,7 @@ export const BLOCK_SAMPLE_COUNT = Math.floor(
 );
 
 const CLIPPING_AMPLITUDE = 0.99;
-const MIN_DROPOUT_SAMPLE_COUNT = convertMsToSamples(10);
+const MIN_DROPOUT_SAMPLE_COUNT = convertMsToSamples(1);
 
 /**
  * @param {Float32Array} samples Finite.

@@ -12,11 +12,11 @@ export default function DayHeader({
   dayStartMs,
   readingCount,
   isExpanded,
-  today,
+  now,
   onToggle,
 }) {
   const styles = useStyles(createStyles);
-  const dayLabel = formatDayLabel(dayStartMs, today);
+  const dayLabel = formatDayLabel(dayStartMs, now);
   const countText = formatCount(readingCount, 'reading');
   return (
     <View style={styles.group}>

@@ -6,7 +6,7 @@ import Sheet from '../../components/common/Sheet';
 import {showToast} from '../../components/common/Toast/showToast';
 import ReadingDetails from '../../components/feature/meter/ReadingDetails';
 import {useConfirm} from '../../context/ConfirmContext';
-import {useToday} from '../../hooks/useToday';
+import {useNow} from '../../hooks/useNow';
 import {deleteLevelReading} from '../../stores/slices/levelReadings/thunks';
 import {buildHistoryRows} from './buildHistoryRows';
 import DayHeader from './DayHeader';
@@ -16,7 +16,7 @@ import StoredCurve from './StoredCurve';
 export default function ReadingList({readings}) {
   const dispatch = useDispatch();
   const confirm = useConfirm();
-  const today = useToday();
+  const now = useNow();
   const [collapsedDays, setCollapsedDays] = useState([]);
   // The reading stays set while its sheet closes.
   const [openedReading, setOpenedReading] = useState(null);
@@ -55,7 +55,7 @@ export default function ReadingList({readings}) {
         dayStartMs={item.dayStartMs}
         readingCount={item.readingCount}
         isExpanded={item.isExpanded}
-        today={today}
+        now={now}
         onToggle={toggleDay}
       />
     ) : (

@@ -43,7 +43,7 @@ function describeReadout(pointLabel, series, index) {
   return `${pointLabel}: ${scores.join(', ') || 'no score'}`;
 }
 
-export default function AccuracyCard({points, xTicks, today}) {
+export default function AccuracyCard({points, xTicks, now}) {
   const [selectedIndex, setSelectedIndex] = useState(null);
   const series = buildSeries(points);
   if (series.length === 0) {
@@ -58,7 +58,7 @@ export default function AccuracyCard({points, xTicks, today}) {
   const mainSeries = series[series.length - 1];
   const index =
     selectedIndex ?? mainSeries.values.map(isPresent).lastIndexOf(true);
-  const pointLabel = formatPointLabel(points[index], today);
+  const pointLabel = formatPointLabel(points[index], now);
   const changeText = describeAccuracyChange(mainSeries.values);
   const allValues = series.flatMap(({values}) => values.filter(isPresent));
 

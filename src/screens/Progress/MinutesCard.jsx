@@ -10,11 +10,11 @@ import ProgressCard from './ProgressCard';
 
 const AXIS_STEP_MINUTES = 5;
 
-export default function MinutesCard({title, points, xTicks, today}) {
+export default function MinutesCard({title, points, xTicks, now}) {
   const [index, setIndex] = useState(points.length - 1);
   const values = points.map(({minutes}) => minutes);
   const maxMinutes = Math.max(...values);
-  const pointLabel = formatPointLabel(points[index], today);
+  const pointLabel = formatPointLabel(points[index], now);
   const minutesText = formatMinutes(values[index]);
 
   return (

@@ -2,14 +2,15 @@ import {useState} from 'react';
 import Text from '../../components/common/Text';
 import BarChart from '../../components/feature/charts/BarChart';
 import {createColumnTicks} from '../../components/feature/charts/chartAxis';
-import {formatCount} from '../../domain/format/formatText';
+import {formatCount, formatSigned} from '../../domain/format/formatText';
 import {formatNoteName} from '../../domain/pitch/noteNames';
 import {describeTendencies} from '../../domain/progress/describeTendencies';
 import styles from './Progress.style';
 import ProgressCard from './ProgressCard';
 
 const MAX_TICK_COUNT = 9;
-const MIN_AXIS_CENTS = 25;
+const MIN_AXIS_CENTS = 20;
+const AXIS_STEP_CENTS = 10;
 const BAR_COLORS = [
   {color: 'mutedText', directions: [null]},
   {color: 'inTune', directions: ['centered']},
@@ -37,7 +38,10 @@ export default function NotesCard({tendencies}) {
 
   const distances = tendencies.map(({meanCents}) => Math.abs(meanCents));
   const maxDistance = Math.max(...distances);
-  const axisCents = Math.max(MIN_AXIS_CENTS, maxDistance);
+  const axisCents = Math.max(
+    MIN_AXIS_CENTS,
+    AXIS_STEP_CENTS * Math.ceil(maxDistance / AXIS_STEP_CENTS),
+  );
   const index = selectedIndex ?? distances.indexOf(maxDistance);
   const valueText = describeNote(tendencies[index]);
 
@@ -54,9 +58,9 @@ export default function NotesCard({tendencies}) {
         baseline={0}
         yDomain={[-axisCents, axisCents]}
         yTicks={[
-          {value: axisCents, label: '♯'},
+          {value: axisCents, label: formatSigned(axisCents)},
           {value: 0, label: '0'},
-          {value: -axisCents, label: '♭'},
+          {value: -axisCents, label: formatSigned(-axisCents)},
         ]}
         xTicks={createColumnTicks(tendencies.length, MAX_TICK_COUNT, column =>
           formatNoteName(tendencies[column].midi),

@@ -6,7 +6,7 @@ import Screen from '../../components/common/Screen';
 import SegmentedControl from '../../components/common/SegmentedControl';
 import StackHeader from '../../components/common/StackHeader';
 import {buildProgress} from '../../domain/progress/buildProgress';
-import {useToday} from '../../hooks/useToday';
+import {useNow} from '../../hooks/useNow';
 import ROUTE_NAME from '../../navigator/config/routeName';
 import {selectPracticeLogs} from '../../stores/slices/practiceLogs';
 import ProgressReport from './ProgressReport';
@@ -15,9 +15,9 @@ import {useProgressRange} from './useProgressRange';
 export default function ProgressScreen() {
   const navigation = useNavigation();
   const logs = useSelector(selectPracticeLogs);
-  const today = useToday();
+  const now = useNow();
   const {dayCount, options, selectRange} = useProgressRange();
-  const progress = buildProgress(logs, today, dayCount);
+  const progress = buildProgress(logs, now, dayCount);
   const hasLogs = logs.length > 0;
 
   function openPractice() {
@@ -41,14 +41,12 @@ export default function ProgressScreen() {
         <ProgressReport
           key={`${dayCount}:${progress.points.length}`}
           progress={progress}
-          today={today}
+          now={now}
         />
       ) : (
         <EmptyState
           icon="chart-line"
-          title={
-            hasLogs ? 'No practice in this period' : 'Your progress starts here'
-          }
+          title={hasLogs ? 'No practice in this period' : 'No practice yet'}
           message={
             hasLogs
               ? 'Your earlier practice is still saved. Sing today to start a new streak.'

@@ -33,7 +33,7 @@ const getAccuracyChart = () =>
 test('without logs it invites the user to practise', async () => {
   await openProgress({logs: []});
 
-  expect(screen.getByText('Your progress starts here')).toBeOnTheScreen();
+  expect(screen.getByText('No practice yet')).toBeOnTheScreen();
 });
 
 test('the readout starts on the latest day, with both series', async () => {

@@ -14,8 +14,8 @@ import NotesCard from './NotesCard';
 const WEEKDAY_TICK_COUNT = 7;
 const DATE_TICK_COUNT = 4;
 
-/** @param {{progress: import('../../domain/progress/buildProgress').Progress, today: Date}} props */
-export default function ProgressReport({progress, today}) {
+/** @param {{progress: import('../../domain/progress/buildProgress').Progress, now: Date}} props */
+export default function ProgressReport({progress, now}) {
   const {points, daysPerPoint, streakDays, bpmMax} = progress;
   const xTicks = createColumnTicks(
     points.length,
@@ -36,12 +36,12 @@ export default function ProgressReport({progress, today}) {
           {label: 'Sessions', value: progress.sessionCount},
         ]}
       />
-      <AccuracyCard points={points} xTicks={xTicks} today={today} />
+      <AccuracyCard points={points} xTicks={xTicks} now={now} />
       <MinutesCard
         title={daysPerPoint === 1 ? 'Practice minutes' : 'Minutes a day'}
         points={points}
         xTicks={xTicks}
-        today={today}
+        now={now}
       />
       <NotesCard tendencies={progress.noteTendencies} />
       {bpmMax !== null && (

@@ -1,4 +1,4 @@
-const Y_LABEL_WIDTH = 26;
+const Y_LABEL_WIDTH = 30;
 const X_LABEL_WIDTH = 64;
 
 export default ({colors}) => ({
