@@ -13,6 +13,7 @@ import {
 /**
  * @typedef {object} LiveLevels Powers are mean squares, independent of the calibration.
  * @property {number | null} power Of the last 125 ms. Null before the first block.
+ * @property {number} recentPower Of the newest curve point, so it changes twice a second.
  * @property {number} steadyPower Of the last 2 s.
  * @property {boolean} isClipped Within the last 2 s.
  * @property {number[]} bandPowers
@@ -26,6 +27,7 @@ const STEADY_BLOCK_COUNT = 2 * BLOCKS_PER_SECOND;
 /** @type {LiveLevels} */
 export const EMPTY_LIVE_LEVELS = {
   power: null,
+  recentPower: 0,
   steadyPower: 0,
   isClipped: false,
   bandPowers: BAND_CENTERS_HZ.map(() => 0),
@@ -54,6 +56,7 @@ export function createLevelAnalyzer(onBlock) {
     }
     onBlock(block, {
       power: block.power,
+      recentPower: curvePowers[curvePowers.length - 1] ?? block.power,
       steadyPower: computeMeanPower(recentBlocks),
       isClipped: recentBlocks.some(({isClipped}) => isClipped),
       bandPowers: computeBandPowers(samples),

@@ -35,23 +35,23 @@ function LevelFigure({levels}) {
   );
 }
 
-function getStatus({isClipped, isMeterCalibrated, steadyDb}) {
+function getStatus({isClipped, isMeterCalibrated, recentDb}) {
   if (isClipped) {
     return {text: 'Too loud to measure', color: 'offPitch'};
   }
   if (!isMeterCalibrated) {
     return {text: 'Not calibrated', color: 'mutedText'};
   }
-  return steadyDb === null
+  return recentDb === null
     ? {text: 'Not listening', color: 'mutedText'}
-    : {text: describeLevel(steadyDb), color: 'inTune'};
+    : {text: describeLevel(recentDb), color: 'inTune'};
 }
 
 function LevelStatus({levels}) {
   const {isMeterCalibrated} = useSelector(selectSettings);
   const isClipped = useObservable(levels, value => value.isClipped);
-  const steadyDb = useLiveLevel(levels, 'steadyPower');
-  const {text, color} = getStatus({isClipped, isMeterCalibrated, steadyDb});
+  const recentDb = useLiveLevel(levels, 'recentPower');
+  const {text, color} = getStatus({isClipped, isMeterCalibrated, recentDb});
   return (
     <Text variant="strong" color={color} style={styles.status}>
       {text}

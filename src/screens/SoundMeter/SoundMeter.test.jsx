@@ -68,6 +68,20 @@ test("calibration can take the device's typical offset", async () => {
   expect(screen.getByLabelText('Sound level, 92 dB')).toBeOnTheScreen();
 });
 
+test('the comparison follows a drop in level within a second', async () => {
+  const {microphone} = await openMeter();
+  await pressControl('Calibrate');
+  await pressControl(/typical/);
+
+  microphone.setSource(
+    createToneSource({hz: 1000, amplitude: AMPLITUDE / 100}),
+  );
+  await advanceTime(1000);
+
+  // 74 dB + 18 dB - 40 dB is 52 dB.
+  expect(screen.getByText('Like light rain')).toBeOnTheScreen();
+});
+
 test('clipping is flagged', async () => {
   await openMeter({amplitude: 1});
 

@@ -5,7 +5,7 @@ import {selectSettings} from '../../stores/slices/settings';
 
 /**
  * Returns a live level in whole dB, or null while nothing is measured.
- * @param {'power' | 'steadyPower'} powerName A field of LiveLevels.
+ * @param {'power' | 'recentPower' | 'steadyPower'} powerName A field of LiveLevels.
  */
 export function useLiveLevel(levels, powerName) {
   const {meterOffsetDb} = useSelector(selectSettings);
