@@ -12,8 +12,7 @@ const MIDI_SIGNATURE = /^(MThd|RIFF[^]{4}RMID)/;
 const ZIP_SIGNATURE = 'PK\x03\x04';
 const SCORE_ENTRY_NAME = /^META-INF\/container\.xml$|\.musicxml$/i;
 const SCORE_ROOT_TAG = /<score-(partwise|timewise)[\s>]/;
-const ULTRASTAR_HEADER_LINE = /^[ \t]*#[ \t]*(TITLE|BPM)[ \t]*:/im;
-const ULTRASTAR_NOTE_LINE = /^[ \t]*[:*FRG][ \t]+-?\d+[ \t]+\d/m;
+const ULTRASTAR_BPM_HEADER = /^[ \t]*#[ \t]*BPM[ \t]*:/im;
 
 function hasScoreEntry(archiveBytes) {
   return listArchiveEntries(archiveBytes).some(({name}) =>
@@ -26,9 +25,7 @@ function detectTextFormat(bytes) {
   if (SCORE_ROOT_TAG.test(head)) {
     return 'musicXml';
   }
-  return ULTRASTAR_HEADER_LINE.test(head) && ULTRASTAR_NOTE_LINE.test(head)
-    ? 'ultraStar'
-    : null;
+  return ULTRASTAR_BPM_HEADER.test(head) ? 'ultraStar' : null;
 }
 
 /**

@@ -25,8 +25,11 @@ function findAlternativeIndex(marks, startIndex) {
 
 /** Returns the last measure of a final ending, whose stop mark may be missing. */
 function findStopIndex(marks, startIndex) {
+  // A repeat sign closes a lone first ending, but after a later ending it belongs to the next repeat.
+  const isFirstEnding = marks[startIndex].endingNumbers.includes(1);
+  const isStop = mark => mark.isEndingStop || (isFirstEnding && mark.playCount);
   let index = startIndex;
-  while (!marks[index].isEndingStop && !marks[index].playCount) {
+  while (!isStop(marks[index])) {
     index += 1;
     if (
       !marks[index] ||
