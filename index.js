@@ -19,8 +19,7 @@ import {splashScreen} from './src/services/device/splashScreen';
 import {storage} from './src/services/device/storage';
 import {storeBilling} from './src/services/device/storeBilling';
 
-/** @type {import('./src/services/serviceTypes').Services} */
-const services = {
+const processServices = {
   appLifecycle,
   audioSession: createAudioSession(),
   billing: storeBilling,
@@ -31,7 +30,6 @@ const services = {
   links,
   microphone: createMicrophone(),
   permissions,
-  picker: createPicker(),
   review,
   secureStorage,
   share,
@@ -39,7 +37,9 @@ const services = {
   storage,
 };
 
-AppRegistry.registerComponent(
-  appName,
-  () => () => createElement(App, {services}),
-);
+AppRegistry.registerComponent(appName, () => {
+  // On Android the process outlives the activity, and each activity has its own initial URL.
+  /** @type {import('./src/services/serviceTypes').Services} */
+  const services = {...processServices, picker: createPicker()};
+  return () => createElement(App, {services});
+});

@@ -25,6 +25,8 @@ export function createFakeMicrophone() {
     setSource(nextSource) {
       source = nextSource;
     },
+    /** Delivers samples at once, ahead of real time. */
+    emitSamples: samples => handlers?.onSamples(samples),
     emitError: () => handlers?.onError(new Error('Simulated recorder error')),
 
     async start(nextHandlers) {

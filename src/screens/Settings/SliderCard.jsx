@@ -27,14 +27,13 @@ export default function SliderCard({
       <Text variant="detail" color="mutedText">
         {detail}
       </Text>
-      {/* The range starts at 0, because the slider library treats a `value` of 0 as unset. */}
       <Slider
         label={label}
         valueText={valueText}
-        value={value - min}
-        min={0}
-        max={max - min}
-        onChange={position => onChange(min + position)}
+        value={value}
+        min={min}
+        max={max}
+        onChange={onChange}
       />
     </Card>
   );

@@ -30,15 +30,16 @@ export default function Slider({
         aria-valuemax={max}
         aria-valuenow={value}
         aria-valuetext={valueText}
-        value={value}
-        minimumValue={min}
-        maximumValue={max}
+        // The library treats a `value` of 0 as unset, which is correct only if the range starts there.
+        value={value - min}
+        minimumValue={0}
+        maximumValue={max - min}
         step={step}
         tapToSeek
         minimumTrackTintColor={colors.accent}
         maximumTrackTintColor={colors.track}
         thumbTintColor={colors.text}
-        onValueChange={onChange}
+        onValueChange={offset => onChange(min + offset)}
         style={styles.slider}
       />
     </View>
