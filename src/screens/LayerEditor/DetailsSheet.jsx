@@ -28,7 +28,6 @@ function getAuthorError(author) {
  * @param {object} props
  * @param {import('../../domain/editor/editedLayer').LayerDetails} props.details
  * @param {boolean} props.isOwn Otherwise the author and the lock cannot be changed.
- * @param {boolean} props.isReadOnly Only the lock can be changed.
  * @param {boolean} props.isTitleRequired An empty title is an error only after an attempt to save.
  */
 export default function DetailsSheet({
@@ -37,7 +36,6 @@ export default function DetailsSheet({
   editor,
   saving,
   isOwn,
-  isReadOnly,
   isTitleRequired,
   onChange,
   onClose,
@@ -50,7 +48,6 @@ export default function DetailsSheet({
         placeholder="Name your melody"
         value={title}
         error={getTitleError(title, isTitleRequired)}
-        readOnly={isReadOnly}
         returnKeyType="done"
         onChangeText={text => onChange({title: text})}
       />
@@ -61,14 +58,13 @@ export default function DetailsSheet({
           placeholder="Your name, shown when you share it"
           value={author}
           error={getAuthorError(author)}
-          readOnly={isReadOnly}
           autoCapitalize="words"
           returnKeyType="done"
           onChangeText={text => onChange({author: text})}
         />
       )}
       <ListGroup>
-        {!isReadOnly && <TempoControl editor={editor} />}
+        <TempoControl editor={editor} />
         {isOwn ? (
           <ListRow
             title="Prohibit editing"
@@ -88,24 +84,22 @@ export default function DetailsSheet({
           />
         )}
       </ListGroup>
-      {!isReadOnly && (
-        <View style={styles.row}>
-          <Button
-            label="Save and practise"
-            variant="secondary"
-            isCompact
-            onPress={saving.saveAndPractise}
-            style={styles.action}
-          />
-          <Button
-            label="Save layer"
-            isCompact
-            isLoading={saving.isSaving}
-            onPress={saving.saveAndClose}
-            style={styles.action}
-          />
-        </View>
-      )}
+      <View style={styles.row}>
+        <Button
+          label="Save and practise"
+          variant="secondary"
+          isCompact
+          onPress={saving.saveAndPractise}
+          style={styles.action}
+        />
+        <Button
+          label="Save layer"
+          isCompact
+          isLoading={saving.isSaving}
+          onPress={saving.saveAndClose}
+          style={styles.action}
+        />
+      </View>
     </Sheet>
   );
 }

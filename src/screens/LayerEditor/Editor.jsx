@@ -84,10 +84,9 @@ export default function Editor({original}) {
     <EditorHeader
       title={details.title}
       melody={melody}
-      saving={isReadOnly ? null : saving}
-      onOpenDetails={
-        isReadOnly && !isOwnLayer(original) ? null : () => openSheet('details')
-      }
+      saving={saving}
+      isReadOnly={isReadOnly}
+      onOpenDetails={() => openSheet('details')}
     />
   );
   const footer = isReadOnly ? (
@@ -136,7 +135,6 @@ export default function Editor({original}) {
         editor={editor}
         saving={saving}
         isOwn={isOwnLayer(original)}
-        isReadOnly={isReadOnly}
         isTitleRequired={hasSaveViolation}
         onChange={updateDetails}
         onClose={closeSheet}

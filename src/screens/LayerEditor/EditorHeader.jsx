@@ -6,8 +6,13 @@ import Text from '../../components/common/Text';
 import {formatCount} from '../../domain/format/formatText';
 import styles from './LayerEditor.style';
 
-/** A null `saving` or `onOpenDetails` hides its button. */
-export default function EditorHeader({title, melody, saving, onOpenDetails}) {
+export default function EditorHeader({
+  title,
+  melody,
+  saving,
+  isReadOnly,
+  onOpenDetails,
+}) {
   const navigation = useNavigation();
   const noteCount = formatCount(melody.notes.length, 'note');
   return (
@@ -25,20 +30,20 @@ export default function EditorHeader({title, melody, saving, onOpenDetails}) {
           {`${noteCount} · ${Math.round(melody.tempoBpm)} BPM`}
         </Text>
       </View>
-      {onOpenDetails && (
-        <IconButton
-          icon="tune-variant"
-          label="Layer details"
-          onPress={onOpenDetails}
-        />
-      )}
-      {saving && (
-        <Button
-          label="Save"
-          isCompact
-          aria-busy={saving.isSaving}
-          onPress={saving.saveAndClose}
-        />
+      {!isReadOnly && (
+        <>
+          <IconButton
+            icon="tune-variant"
+            label="Layer details"
+            onPress={onOpenDetails}
+          />
+          <Button
+            label="Save"
+            isCompact
+            aria-busy={saving.isSaving}
+            onPress={saving.saveAndClose}
+          />
+        </>
       )}
     </View>
   );
