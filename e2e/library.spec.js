@@ -1,32 +1,18 @@
 const {readFileSync} = require('node:fs');
-const {expect, launchApp, pressControl, test} = require('./support/app');
-
-const V1_FILE_PATH =
-  require.resolve('../src/services/layerFiles/fixtures/v1.pitchline');
-
-async function openLibrary(page) {
-  await launchApp(page, {subscription: 'active'});
-  await pressControl(page, 'Library', 'tab');
-}
-
-async function importFile(page, buffer) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressControl(page, 'Import file');
-  await (
-    await fileChooser
-  ).setFiles({
-    name: 'layer.pitchline',
-    mimeType: 'application/octet-stream',
-    buffer,
-  });
-}
+const {expect, pressControl, test} = require('./support/app');
+const {
+  fillField,
+  importFile,
+  openLibrary,
+  V1_FILE_PATH,
+} = require('./support/library');
 
 async function createLockedLayer(page, {title, author}) {
   await pressControl(page, 'New layer');
   await pressControl(page, 'Add note');
   await pressControl(page, 'Layer details');
-  await page.getByRole('textbox', {name: 'Title'}).fill(title);
-  await page.getByRole('textbox', {name: 'Author'}).fill(author);
+  await fillField(page, 'Title', title);
+  await fillField(page, 'Author', author);
   await pressControl(page, 'Prohibit editing', 'switch');
   await pressControl(page, 'Save layer');
 }
