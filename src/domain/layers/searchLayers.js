@@ -1,10 +1,12 @@
-const COMBINING_MARKS = /[\u0300-\u036f]/g;
+// Combining marks and apostrophes. An iOS keyboard types a curly apostrophe, Android a straight one.
+const IGNORED_CHARACTERS = /[\u0300-\u036f'‘’]/g;
 
 const normalizeText = text =>
-  text.normalize('NFD').replace(COMBINING_MARKS, '').toLowerCase();
+  text.normalize('NFD').replace(IGNORED_CHARACTERS, '').toLowerCase();
 
 /**
- * Returns the layers whose title or author contains every word of `query`, ignoring case and accents.
+ * Returns the layers whose title or author contains every word of `query`, ignoring case, accents
+ * and apostrophes.
  * @param {import('./summarizeLayer').LayerSummary[]} layers
  * @param {string} query
  */

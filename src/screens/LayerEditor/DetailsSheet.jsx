@@ -55,7 +55,7 @@ export default function DetailsSheet({
         <TextField
           label="Author"
           isInSheet
-          placeholder="Your name, shown when you share it"
+          placeholder="Shown when you share it"
           value={author}
           error={getAuthorError(author)}
           autoCapitalize="words"
@@ -84,7 +84,7 @@ export default function DetailsSheet({
           />
         )}
       </ListGroup>
-      <View style={styles.row}>
+      <View style={styles.wrappingRow}>
         <Button
           label="Save and practise"
           variant="secondary"

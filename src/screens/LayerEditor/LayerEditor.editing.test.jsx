@@ -68,10 +68,11 @@ test('a note can be added and adjusted with buttons alone', async () => {
   await pressControl('Add note');
   await pressControl(/Adjust note/);
   await pressControl('Increase pitch');
+  await pressControl('Increase pitch');
   await pressControl('Decrease length');
   await pressControl('Close');
 
-  expectGridText('Note 1 of 1, G4, 0.38 s');
+  expectGridText('Note 1 of 1, A4, 0.38 s');
 });
 
 test('submitting a lyric moves to the next note', async () => {

@@ -7,12 +7,18 @@ const INSPECTOR_HEIGHT = 60;
 
 export default StyleSheet.create({
   row,
+  wrappingRow: {...row, flexWrap: 'wrap'},
   fill: {flex: 1},
   action: {flexGrow: 1, flexShrink: 1},
   titleBlock: {flex: 1, marginLeft: 4},
   toolbar: {...row, gap: 6},
   melodyActions: {...row, minHeight: INSPECTOR_HEIGHT},
-  inspector: {...row, gap: 6, minHeight: INSPECTOR_HEIGHT, padding: 6},
+  inspector: {
+    minHeight: INSPECTOR_HEIGHT,
+    justifyContent: 'center',
+    padding: 6,
+  },
+  lyricError: {paddingHorizontal: 8, paddingTop: 4},
   noteName: {
     ...row,
     gap: 0,

@@ -6,6 +6,7 @@ import Icon from '../../components/common/Icon';
 import IconButton from '../../components/common/IconButton';
 import Text from '../../components/common/Text';
 import TextField from '../../components/common/TextField';
+import {showToast} from '../../components/common/Toast/showToast';
 import Touchable from '../../components/common/Touchable';
 import {countCharacters, LAYER_LIMITS} from '../../domain/layers/layerRules';
 import {formatNoteName} from '../../domain/pitch/noteNames';
@@ -54,6 +55,9 @@ export default function NoteInspector({
   /** Continues after the last lyric, or from the first note if the lyrics are complete. */
   function startLyrics() {
     const lastIndex = notes.findLastIndex(({lyric}) => lyric);
+    if (lastIndex === -1) {
+      showToast('Type one syllable per note, or paste a whole line.');
+    }
     setShouldFocusLyric(true);
     commands.selectIndex((lastIndex + 1) % notes.length);
   }
@@ -76,51 +80,62 @@ export default function NoteInspector({
 
   return (
     <Card isPadded={false} style={styles.inspector}>
-      <Touchable
-        aria-label={`Adjust note ${noteName}`}
-        onPress={onAdjust}
-        style={styles.noteName}>
-        <Text variant="heading">{noteName}</Text>
-        <Icon name="unfold-more-horizontal" size={16} color="mutedText" />
-      </Touchable>
-      <TextField
-        label="Lyric"
-        isLabelHidden
-        placeholder="Lyric or whole line"
-        value={lyric}
-        error={isLyricTooLong ? VIOLATION_MESSAGES.lyricTooLong : null}
-        autoCapitalize="none"
-        autoCorrect={false}
-        autoFocus={shouldFocusLyric}
-        selectTextOnFocus
-        onFocus={() => setShouldFocusLyric(false)}
-        returnKeyType="next"
-        submitBehavior="submit"
-        blurOnSubmit={false}
-        onChangeText={onLyricChange}
-        onSubmitEditing={isLast ? Keyboard.dismiss : commands.selectNext}
-        style={styles.fill}
-        boxStyle={styles.lyricBox}
-      />
-      <IconButton
-        icon="arrow-right"
-        label="Next note"
-        disabled={isLast}
-        onPress={commands.selectNext}
-      />
-      {isKeyboardVisible ? (
-        <IconButton
-          icon="check"
-          label="Finish typing"
-          variant="tinted"
-          onPress={Keyboard.dismiss}
+      <View style={styles.toolbar}>
+        <Touchable
+          aria-label={`Adjust note ${noteName}`}
+          onPress={onAdjust}
+          style={styles.noteName}>
+          <Text variant="heading">{noteName}</Text>
+          <Icon name="unfold-more-horizontal" size={16} color="mutedText" />
+        </Touchable>
+        <TextField
+          label="Lyric"
+          isLabelHidden
+          placeholder="Add lyric"
+          accessibilityHint="Paste a whole line to spread it over the following notes"
+          value={lyric}
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoFocus={shouldFocusLyric}
+          selectTextOnFocus
+          onFocus={() => setShouldFocusLyric(false)}
+          returnKeyType="next"
+          submitBehavior="submit"
+          blurOnSubmit={false}
+          onChangeText={onLyricChange}
+          onSubmitEditing={isLast ? Keyboard.dismiss : commands.selectNext}
+          style={styles.fill}
+          boxStyle={styles.lyricBox}
         />
-      ) : (
         <IconButton
-          icon="trash-can-outline"
-          label="Delete note"
-          onPress={commands.deleteNote}
+          icon="arrow-right"
+          label="Next note"
+          disabled={isLast}
+          onPress={commands.selectNext}
         />
+        {isKeyboardVisible ? (
+          <IconButton
+            icon="check"
+            label="Finish typing"
+            variant="tinted"
+            onPress={Keyboard.dismiss}
+          />
+        ) : (
+          <IconButton
+            icon="trash-can-outline"
+            label="Delete note"
+            onPress={commands.deleteNote}
+          />
+        )}
+      </View>
+      {isLyricTooLong && (
+        <Text
+          role="alert"
+          variant="detail"
+          color="offPitch"
+          style={styles.lyricError}>
+          {VIOLATION_MESSAGES.lyricTooLong}
+        </Text>
       )}
     </Card>
   );

@@ -5,12 +5,14 @@ import {
   resizeNoteEnd,
   selectNote,
 } from '../../domain/editor/noteEdits';
-import {BLANK_CENTER_MIDI} from '../../domain/editor/editorViewport';
 import {
   createSnapGrid,
   DEFAULT_STEPS_PER_BEAT,
 } from '../../domain/editor/snapGrid';
 import {clamp} from '../../domain/math/clamp';
+
+// G4, the natural note nearest to the centre of a blank canvas.
+const FIRST_NOTE_MIDI = 67;
 
 /**
  * The edits that buttons and accessibility actions make to the selected note.
@@ -29,7 +31,7 @@ export function createNoteCommands(melody, onEdit) {
 
   function addNote() {
     const previousIndex = index ?? notes.length - 1;
-    const pitch = notes[previousIndex]?.midi ?? BLANK_CENTER_MIDI;
+    const pitch = notes[previousIndex]?.midi ?? FIRST_NOTE_MIDI;
     onEdit(insertNoteAfter(melody, grid, {index: previousIndex, pitch}));
   }
 

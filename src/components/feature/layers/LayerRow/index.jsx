@@ -58,19 +58,20 @@ export default function LayerRow({
           </Text>
           {/* Separate elements, so that a right-to-left name does not reorder the figures. */}
           <View style={styles.details}>
-            <Text
-              variant="detail"
-              color="mutedText"
-              numberOfLines={1}
-              style={styles.author}>
-              {author}
-            </Text>
-            <Text
-              variant="detail"
-              color="mutedText"
-              numberOfLines={1}
-              style={styles.figures}>
-              · {formatDuration(layer.durationMs)} ·{' '}
+            <View style={styles.authorLine}>
+              <Text
+                variant="detail"
+                color="mutedText"
+                numberOfLines={1}
+                style={styles.author}>
+                {author}
+              </Text>
+              <Text variant="detail" color="mutedText">
+                ·
+              </Text>
+            </View>
+            <Text variant="detail" color="mutedText">
+              {formatDuration(layer.durationMs)} ·{' '}
               {formatNoteRange(layer.minMidi, layer.maxMidi)}
             </Text>
           </View>

@@ -14,7 +14,7 @@ export default StyleSheet.create({
   fullWidthTarget: {paddingRight: 14},
   text: {flex: 1, marginLeft: 4},
   title: {alignSelf: 'flex-start', maxWidth: '100%'},
-  details: {flexDirection: 'row', gap: 4},
-  author: {maxWidth: '72%'},
-  figures: {flex: 1},
+  details: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 4},
+  authorLine: {flexDirection: 'row', gap: 4, maxWidth: '100%'},
+  author: {flexShrink: 1},
 });
