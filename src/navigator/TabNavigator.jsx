@@ -1,5 +1,6 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import DiscoverScreen from '../screens/Discover/Discover.screen';
+import {useEditorRecovery} from '../screens/LayerEditor/useEditorRecovery';
 import LibraryScreen from '../screens/Library/Library.screen';
 import {useOpenedFiles} from '../screens/Library/useOpenedFiles';
 import PracticeScreen from '../screens/Practice/Practice.screen';
@@ -22,6 +23,7 @@ const renderTabBar = props => <TabBar {...props} />;
 
 export default function TabNavigator() {
   useOpenedFiles();
+  useEditorRecovery();
 
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>

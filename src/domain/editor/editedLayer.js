@@ -6,10 +6,15 @@ const DEFAULT_TEMPO_BPM = 120;
 
 /**
  * Returns a layer that has no `id` yet.
- * @param {{title?: string, tempoBpm?: number, notes?: object[]}} [draft]
+ * @param {{title?: string, author?: string, tempoBpm?: number, notes?: object[]}} [draft]
  */
-export function createUnsavedLayer(author, draft = {}) {
-  const {title = '', tempoBpm = DEFAULT_TEMPO_BPM, notes = []} = draft;
+export function createUnsavedLayer(defaultAuthor, draft = {}) {
+  const {
+    title = '',
+    author = defaultAuthor,
+    tempoBpm = DEFAULT_TEMPO_BPM,
+    notes = [],
+  } = draft;
   return {title, author, origin: 'mine', locked: false, tempoBpm, notes};
 }
 

@@ -8,9 +8,8 @@ const PAYLOAD_VERSION = 1;
  * @typedef {Pick<import('../layers/layerRules').Layer, 'title' | 'author' | 'locked' | 'tempoBpm' | 'notes'>} LayerContent
  */
 
-// Checks the types and drops unknown fields. `findLayerViolation` checks the values.
-const payloadSchema = z.object({
-  v: z.literal(PAYLOAD_VERSION),
+/** Checks the types and drops unknown fields. `findLayerViolation` checks the values. */
+export const layerContentSchema = z.object({
   title: z.string(),
   author: z.string(),
   locked: z.boolean(),
@@ -23,6 +22,10 @@ const payloadSchema = z.object({
       lyric: z.string().nullable(),
     }),
   ),
+});
+
+const payloadSchema = layerContentSchema.extend({
+  v: z.literal(PAYLOAD_VERSION),
 });
 
 /** @param {LayerContent} layer Its other fields are left out. */

@@ -26,11 +26,18 @@ const DETAILS_VIOLATIONS = [
   'tempoOutOfRange',
 ];
 
-/** @param {{original: object}} props The layer as it was opened; it has no `id` if it is unsaved. */
-export default function Editor({original}) {
+/**
+ * @param {object} props
+ * @param {object} props.original The layer as it was opened; it has no `id` if it is unsaved.
+ * @param {boolean} [props.isRecovered] Whether `original` already contains unsaved changes.
+ */
+export default function Editor({original, isRecovered = false}) {
   const editor = useMelodyEditor(original);
   const {melody} = editor;
-  const {details, restriction, updateDetails} = useLayerDetails(original);
+  const {details, restriction, updateDetails} = useLayerDetails(
+    original,
+    isRecovered,
+  );
   const viewport = useCanvasViewport(melody);
   const audio = useEditorAudio(melody.notes, viewport.revealPitch);
   const isKeyboardVisible = useIsKeyboardVisible();
@@ -74,6 +81,7 @@ export default function Editor({original}) {
 
   const saving = useLayerSaving({
     original,
+    isRecovered,
     details,
     melody,
     onViolation: showViolation,

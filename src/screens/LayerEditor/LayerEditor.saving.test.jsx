@@ -15,6 +15,7 @@ import {
   pressControl,
   renderApp,
 } from '../../../dev/testing/renderApp';
+import {PRESET_SUMMARIES} from '../../domain/presets/presetLayers';
 import {updateSettings} from '../../stores/slices/settings';
 
 async function openTitledLayer(options) {
@@ -225,7 +226,9 @@ describe('restrictions', () => {
     await pressControl('Save');
 
     expect((await readStoredData(services)).layer).toMatchObject({
-      title: 'Amazing Grace',
+      title: 'Amazing Grace (copy)',
+      author: PRESET_SUMMARIES.find(({title}) => title === 'Amazing Grace')
+        .author,
       origin: 'mine',
     });
   });

@@ -44,9 +44,15 @@ function StoredLayerEditor({layerId}) {
   );
 }
 
-/** Params: `{layerId}` for a stored layer, `{draft: {title, tempoBpm, notes}}` for an unsaved one, or none. */
+/**
+ * Params: `{layerId}` for a stored layer, `{draft: {title, tempoBpm, notes}}` for an unsaved one,
+ * `{recoveredLayer}` for the editor's backup, or none for a blank layer.
+ */
 export default function LayerEditorScreen({route}) {
-  const {layerId, draft} = route.params ?? {};
+  const {layerId, draft, recoveredLayer} = route.params ?? {};
+  if (recoveredLayer) {
+    return <Editor original={recoveredLayer} isRecovered />;
+  }
   return layerId ? (
     <StoredLayerEditor layerId={layerId} />
   ) : (

@@ -3,13 +3,14 @@ import {View} from 'react-native';
 import Button from '../../components/common/Button';
 import Notice from '../../components/common/Notice';
 import {SIZES} from '../../constants/theme';
+import {createLayerCopy} from '../../domain/layers/createLayerCopy';
 import {usePremiumGate} from '../../hooks/usePremiumGate';
 import styles from './LayerEditor.style';
 import PlayButton from './PlayButton';
 
 /** Says why a layer cannot be edited, and offers what can be done with it. */
 export default function ReadOnlyControls({
-  layer: {title, author, tempoBpm, notes},
+  layer,
   restriction,
   audio,
   onUnlock,
@@ -18,7 +19,7 @@ export default function ReadOnlyControls({
   const navigation = useNavigation();
   const {runLayerCreation} = usePremiumGate();
   const openCopy = () =>
-    navigation.replaceParams({draft: {title, tempoBpm, notes}});
+    navigation.replaceParams({draft: createLayerCopy(layer)});
 
   const notices = {
     preset: {
@@ -35,7 +36,7 @@ export default function ReadOnlyControls({
     },
     lockedByAuthor: {
       icon: 'lock',
-      message: `Duplicate not allowed. ${author || 'Its author'} locked this layer against editing.`,
+      message: `Duplicate not allowed. ${layer.author || 'Its author'} locked this layer against editing.`,
     },
   };
 

@@ -5,11 +5,12 @@ import {getLayerRestrictions} from '../../domain/layers/layerRestrictions';
  * The title, author and lock being edited, and the reason why the layer is read-only, if it is.
  * Clearing the lock lifts the restriction at once; setting it applies from the next opening.
  */
-export function useLayerDetails(original) {
+export function useLayerDetails(original, isRecovered) {
   const {title, author, locked} = original;
   const [details, setDetails] = useState({title, author, locked});
   const [restriction, setRestriction] = useState(
-    getLayerRestrictions(original).edit,
+    // A recovered layer was editable, and its lock is one of the unsaved changes.
+    isRecovered ? null : getLayerRestrictions(original).edit,
   );
 
   function updateDetails(changes) {

@@ -11,9 +11,12 @@ import {
 } from '../../domain/editor/editedLayer';
 import {useExclusiveAction} from '../../hooks/useExclusiveAction';
 import {useOpenPractice} from '../../hooks/useOpenPractice';
+import {usePremiumGate} from '../../hooks/usePremiumGate';
+import {setEditorBackup} from '../../stores/slices/layers';
 import {saveLayer} from '../../stores/slices/layers/thunks';
 import {updateSettings} from '../../stores/slices/settings';
 import {SAVE_FAILED_MESSAGE} from './editorText';
+import {useEditorBackup} from './useEditorBackup';
 
 const DISCARD_PROMPT = {
   title: 'Discard your changes?',
@@ -28,13 +31,23 @@ const DISCARD_PROMPT = {
  * @param {object} options
  * @param {(violation: import('../../domain/layers/layerRules').LayerViolation) => void} options.onViolation
  */
-export function useLayerSaving({original, details, melody, onViolation}) {
+export function useLayerSaving({
+  original,
+  isRecovered,
+  details,
+  melody,
+  onViolation,
+}) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const openPractice = useOpenPractice();
+  const {runLayerCreation} = usePremiumGate();
   const isSavedRef = useRef(false);
-  const isDirty = hasUnsavedChanges(original, details, melody);
+  const isDirty = isRecovered || hasUnsavedChanges(original, details, melody);
+  const buildLayer = () => buildEditedLayer(original, details, melody);
+
+  useEditorBackup(() => (isDirty && !isSavedRef.current ? buildLayer() : null));
 
   usePreventRemove(isDirty, async ({data}) => {
     Keyboard.dismiss();
@@ -45,7 +58,7 @@ export function useLayerSaving({original, details, melody, onViolation}) {
 
   /** Resolves with the layer's id, or with null if it was not stored. */
   async function storeLayer() {
-    const layer = buildEditedLayer(original, details, melody);
+    const layer = buildLayer();
     const violation = findSaveViolation(layer);
     if (violation) {
       onViolation(violation);
@@ -57,6 +70,8 @@ export function useLayerSaving({original, details, melody, onViolation}) {
       return null;
     }
     isSavedRef.current = true;
+    // The app may have gone to the background during the save.
+    dispatch(setEditorBackup(null));
     if (layer.author !== original.author) {
       dispatch(updateSettings({authorName: layer.author}));
     }
@@ -75,9 +90,18 @@ export function useLayerSaving({original, details, melody, onViolation}) {
     }
   });
 
+  function requestSave(leaveEditor) {
+    if (original.id || isSavedRef.current) {
+      saveAndLeave(leaveEditor);
+    } else {
+      // The subscription may have ended since the editor opened.
+      runLayerCreation(() => saveAndLeave(leaveEditor));
+    }
+  }
+
   return {
     isSaving,
-    saveAndClose: () => saveAndLeave(() => navigation.goBack()),
-    saveAndPractise: () => saveAndLeave(openPractice),
+    saveAndClose: () => requestSave(() => navigation.goBack()),
+    saveAndPractise: () => requestSave(openPractice),
   };
 }

@@ -3,6 +3,10 @@ import {createFakeServices} from '../../../dev/createFakeServices';
 import {createFakeBilling} from '../../../dev/fakeBilling';
 import {createSampleLayer} from '../../../dev/sampleData/sampleLayers';
 import {
+  openBlankEditor,
+  queryNoteGrid,
+} from '../../../dev/testing/editorDriver';
+import {
   advanceTime,
   pressControl,
   renderApp,
@@ -146,6 +150,17 @@ describe('"Open with"', () => {
     await openWithApp(services, layerFile);
 
     expect(screen.getByRole('button', {name: ROW_NAME})).toBeVisible();
+  });
+
+  test('leaves an editor with unsaved changes open', async () => {
+    const services = await openBlankEditor({services: createServices()});
+    await pressControl('Add note');
+
+    await openWithApp(services, layerFile);
+
+    expect(screen.getByText('Added “Alto line”')).toBeOnTheScreen();
+    expect(screen.queryByText('Discard your changes?')).toBeNull();
+    expect(queryNoteGrid()).toHaveAccessibilityValue({text: /^Note 1 of 1/});
   });
 
   test('continues after a free user subscribes', async () => {

@@ -1,7 +1,6 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import uuid from 'react-native-uuid';
 import {useDispatch} from 'react-redux';
-import {showToast} from '../../components/common/Toast/showToast';
 import {
   DAMAGED_FILE_TEXT,
   FILE_TOO_LARGE_TEXT,
@@ -12,6 +11,7 @@ import {useServices} from '../../context/ServicesContext';
 import {useExclusiveAction} from '../../hooks/useExclusiveAction';
 import {useOpenPractice} from '../../hooks/useOpenPractice';
 import {usePremiumGate} from '../../hooks/usePremiumGate';
+import {useShowImportedLayer} from '../../hooks/useShowImportedLayer';
 import ROUTE_NAME from '../../navigator/config/routeName';
 import {receiveFile} from '../../services/layerFiles/receiveFile';
 import {importLayerFile} from '../../stores/slices/layers/transferThunks';
@@ -44,6 +44,7 @@ export function useFileImport() {
   const {files, picker} = useServices();
   const confirm = useConfirm();
   const openPractice = useOpenPractice();
+  const showImportedLayer = useShowImportedLayer();
   const {runPremiumAction} = usePremiumGate();
 
   function showError(error) {
@@ -68,16 +69,11 @@ export function useFileImport() {
 
   async function addLayer(bytes) {
     const {summary, isNew} = await dispatch(importLayerFile(bytes));
-    if (!isNew) {
+    if (isNew) {
+      showImportedLayer(summary);
+    } else {
       offerExistingLayer(summary);
-      return;
     }
-    navigation.navigate(
-      ROUTE_NAME.Tabs,
-      {screen: ROUTE_NAME.Library},
-      {pop: true},
-    );
-    showToast(`Added “${summary.title}”`, 'success');
   }
 
   async function processFile(incomingFile) {

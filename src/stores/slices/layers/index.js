@@ -1,5 +1,6 @@
 import {createSelector, createSlice} from '@reduxjs/toolkit';
 import {z} from 'zod';
+import {layerContentSchema} from '../../../domain/layerFile/layerPayload';
 import {summarizeLayer} from '../../../domain/layers/summarizeLayer';
 import {PRESET_SUMMARIES} from '../../../domain/presets/presetLayers';
 import {
@@ -10,7 +11,7 @@ import {recordListSchema, removeRecords, upsertRecord} from '../../recordLists';
 
 const slice = createSlice({
   name: 'layers',
-  initialState: {summaries: []},
+  initialState: {summaries: [], editorBackup: null},
   reducers: {
     upsertLayerSummary(state, {payload}) {
       state.summaries = upsertRecord(state.summaries, payload, 'updatedAt');
@@ -18,13 +19,20 @@ const slice = createSlice({
     removeLayerSummary(state, {payload: layerId}) {
       state.summaries = removeRecords(state.summaries, [layerId]);
     },
+    setEditorBackup(state, {payload}) {
+      state.editorBackup = payload;
+    },
   },
 });
 
-export const {upsertLayerSummary, removeLayerSummary} = slice.actions;
+export const {upsertLayerSummary, removeLayerSummary, setEditorBackup} =
+  slice.actions;
 
 /** @returns {import('../../../domain/layers/summarizeLayer').LayerSummary[]} Last changed first. */
 export const selectMyLayers = state => state.layers.summaries;
+
+/** Returns the layer with unsaved changes that was open when the app left the foreground, or null. */
+export const selectEditorBackup = state => state.layers.editorBackup;
 
 /** Returns the warm-up layers for the singer's vocal range, or for the default range. */
 export const selectWarmUps = createSelector(
@@ -46,9 +54,18 @@ export function selectLayerSummary(state, layerId) {
   );
 }
 
+// An invalid backup must not keep the Library from loading.
+const editorBackupSchema = z
+  .looseObject(layerContentSchema.shape)
+  .nullable()
+  .catch(null);
+
 /** @type {import('../../persistSlice').PersistedSlice} */
 export default {
   slice,
-  schema: z.object({summaries: recordListSchema}),
+  schema: z.object({
+    summaries: recordListSchema,
+    editorBackup: editorBackupSchema,
+  }),
   version: 1,
 };
