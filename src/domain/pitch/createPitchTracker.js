@@ -2,17 +2,21 @@ import {SAMPLE_RATE_HZ} from '../audio/audioFormat';
 import {createBlockBuffer} from '../audio/createBlockBuffer';
 import {createBandPassFilter} from './createBandPassFilter';
 import {createDifferenceFunction} from './createDifferenceFunction';
-import {createLevelGate} from './createLevelGate';
+import {createLevelMeter} from './createLevelMeter';
 import {createOctaveCorrector} from './createOctaveCorrector';
 import {createStringPeriodCorrector} from './createStringPeriodCorrector';
 import {createLagGrid, findPeriod} from './findPeriod';
-import {FRAME_INTERVAL_MS, HOP_SAMPLE_COUNT} from './pitchFrame';
+import {
+  FRAME_INTERVAL_MS,
+  HOP_SAMPLE_COUNT,
+  MIN_VOICED_LEVEL_DB,
+} from './pitchFrame';
 import {refinePeriod} from './refinePeriod';
 import {TRACKER_MODES} from './trackerModes';
 
 /** Returns a function that takes each hop and returns the window's frequency, or 0. */
 function createFrequencyEstimator(config) {
-  const testLevel = createLevelGate(config.integrationHopCount);
+  const measureLevel = createLevelMeter(config.integrationHopCount);
   const filterSamples = createBandPassFilter(config.passband);
   const differenceFunction = createDifferenceFunction(config);
   const lagGrid = createLagGrid(differenceFunction.maxLag);
@@ -21,7 +25,7 @@ function createFrequencyEstimator(config) {
     : period => period;
 
   return function estimateFrequency(hop) {
-    const isAboveGate = testLevel(hop);
+    const isAboveGate = measureLevel(hop) >= MIN_VOICED_LEVEL_DB;
     filterSamples(hop);
     differenceFunction.appendHop(hop);
     const period = correctPeriod(

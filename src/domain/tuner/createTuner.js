@@ -1,10 +1,12 @@
+import {createBlockBuffer} from '../audio/createBlockBuffer';
 import {createPitchTracker} from '../pitch/createPitchTracker';
 import {
   computeCents,
   convertHzToMidi,
   convertMidiToHz,
 } from '../pitch/pitchConversion';
-import {FRAME_INTERVAL_MS} from '../pitch/pitchFrame';
+import {FRAME_INTERVAL_MS, HOP_SAMPLE_COUNT} from '../pitch/pitchFrame';
+import {createHumDetector} from './createHumDetector';
 import {createInTuneDetector, IN_TUNE_CENTS} from './createInTuneDetector';
 import {createPitchSmoother} from './createPitchSmoother';
 import {selectTargetMidi} from './selectTargetMidi';
@@ -57,6 +59,9 @@ export function createTuner({stringMidis, a4Hz}) {
   const inTuneDetector = createInTuneDetector();
   let tracker;
   let smoothPitch;
+  let humDetector;
+  let appendSamples;
+  let lockedMidi;
   let traceCents;
   let lastPitch;
   let silenceMs;
@@ -64,13 +69,15 @@ export function createTuner({stringMidis, a4Hz}) {
   function clearSignal() {
     tracker = createPitchTracker({mode: 'tuner'});
     smoothPitch = createPitchSmoother();
+    humDetector = createHumDetector();
+    appendSamples = createBlockBuffer(HOP_SAMPLE_COUNT, processHop);
     traceCents = IDLE_TUNER_STATE.traceCents;
     lastPitch = null;
     silenceMs = Infinity;
     inTuneDetector.addFrame(null);
   }
 
-  function comparePitch(midi, lockedMidi) {
+  function comparePitch(midi) {
     const previousTargetMidi =
       silenceMs === 0 ? lastPitch.targetMidi : undefined;
     const targetMidi =
@@ -78,9 +85,12 @@ export function createTuner({stringMidis, a4Hz}) {
     return {midi, targetMidi, cents: computeCents(midi, targetMidi)};
   }
 
-  function processFrame({tMs, hz}, lockedMidi) {
+  function processFrame({tMs, hz}) {
     const midi = smoothPitch(hz > 0 ? convertHzToMidi(hz, a4Hz) : 0);
-    const pitch = midi > 0 ? comparePitch(midi, lockedMidi) : null;
+    const isHum = humDetector.detectHum(
+      midi > 0 ? convertMidiToHz(midi, a4Hz) : 0,
+    );
+    const pitch = midi > 0 && !isHum ? comparePitch(midi) : null;
     // A dropout that the smoother bridges neither counts as in tune nor ends it.
     if (hz > 0 || pitch === null) {
       inTuneDetector.addFrame(pitch);
@@ -93,6 +103,11 @@ export function createTuner({stringMidis, a4Hz}) {
     } else if (tMs % TRACE_INTERVAL_MS === 0) {
       traceCents = [...traceCents.slice(1), pitch?.cents ?? null];
     }
+  }
+
+  function processHop(hop) {
+    humDetector.appendHop(hop);
+    tracker.processSamples(hop).forEach(processFrame);
   }
 
   function getReading(isInTune) {
@@ -113,10 +128,9 @@ export function createTuner({stringMidis, a4Hz}) {
   clearSignal();
   return {
     clearSignal,
-    processSamples(samples, lockedMidi = null) {
-      tracker
-        .processSamples(samples)
-        .forEach(frame => processFrame(frame, lockedMidi));
+    processSamples(samples, nextLockedMidi = null) {
+      lockedMidi = nextLockedMidi;
+      appendSamples(samples);
     },
     getState() {
       const {isInTune, ...progress} = inTuneDetector.getState();

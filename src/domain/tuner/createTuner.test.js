@@ -1,38 +1,15 @@
 import {createRandom} from '../../../dev/signals/createRandom';
 import {synthesizeTone} from '../../../dev/signals/signalSources';
 import {synthesizePluck} from '../../../dev/signals/synthesizePluck';
-import {createBlockBuffer} from '../audio/createBlockBuffer';
-import {convertMidiToHz} from '../pitch/pitchConversion';
-import {HOP_SAMPLE_COUNT} from '../pitch/pitchFrame';
-import {createTuner} from './createTuner';
-import {getTuning, TUNINGS} from './tunings';
-
-const convertToHz = midi => convertMidiToHz(midi, 440);
-const createTone = (midi, durationMs) =>
-  synthesizeTone({hz: convertToHz(midi), durationMs});
-const createSilence = durationMs => synthesizeTone({hz: 0, durationMs});
-
-/** Returns the tuner's state after each 10 ms of `signals`. */
-function recordStates(
-  signals,
-  {tuningId = 'chromatic', a4Hz = 440, lockedMidi} = {},
-) {
-  const tuner = createTuner({
-    stringMidis: getTuning(tuningId).stringMidis,
-    a4Hz,
-  });
-  const states = [];
-  const appendSamples = createBlockBuffer(HOP_SAMPLE_COUNT, hop => {
-    tuner.processSamples(hop, lockedMidi);
-    states.push(tuner.getState());
-  });
-  signals.forEach(samples => appendSamples(samples));
-  return states;
-}
-
-const getFinalState = (signals, options) =>
-  recordStates(signals, options).at(-1);
-const getStatuses = states => states.map(({reading}) => reading?.status);
+import {
+  convertToHz,
+  createSilence,
+  createTone,
+  getFinalState,
+  getStatuses,
+  recordStates,
+} from '../../../dev/testing/tunerDriver';
+import {TUNINGS} from './tunings';
 
 describe('target', () => {
   test('440 Hz is 31.77 cents above an A4 of 432 Hz', () => {
@@ -46,7 +23,6 @@ describe('target', () => {
     expect(reading.cents).toBeCloseTo(31.77, 1);
   });
 
-  // The screen adds at most one publishing interval of 67 ms, for 250 ms in all.
   test.each(TUNINGS.slice(1))(
     'finds each string of $id within 180 ms of a pluck',
     ({id, stringMidis}) => {

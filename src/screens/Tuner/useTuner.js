@@ -1,37 +1,11 @@
-import {useEffect, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {useServices} from '../../context/ServicesContext';
 import {convertMidiToHz} from '../../domain/pitch/pitchConversion';
-import {createTuner, IDLE_TUNER_STATE} from '../../domain/tuner/createTuner';
 import {useAudio} from '../../hooks/useAudio';
-import {createObservable} from '../../services/async/createObservable';
+import {createTunerMonitor} from '../../services/tuner/createTunerMonitor';
 import {logToolPractice} from '../../stores/slices/practiceLogs';
 import {useReferenceTone} from './useReferenceTone';
-
-const PUBLISH_INTERVAL_MS = 67;
-
-/** Returns an observable TunerState, updated 15 times a second, and pulses when a note is in tune. */
-function usePublishedState(tuner, isListening) {
-  const {haptics} = useServices();
-  const [tunerState] = useState(() => createObservable(IDLE_TUNER_STATE));
-
-  useEffect(() => {
-    tunerState.set(tuner.getState());
-    if (!isListening) {
-      return undefined;
-    }
-    const intervalId = setInterval(() => {
-      const state = tuner.getState();
-      if (state.confirmationCount > tunerState.get().confirmationCount) {
-        haptics.trigger('success');
-      }
-      tunerState.set(state);
-    }, PUBLISH_INTERVAL_MS);
-    return () => clearInterval(intervalId);
-  }, [haptics, isListening, tuner, tunerState]);
-
-  return tunerState;
-}
 
 /**
  * Listens while the screen is in front, plays reference tones, and logs the time spent.
@@ -39,20 +13,25 @@ function usePublishedState(tuner, isListening) {
  */
 export function useTuner({tuning: {stringMidis}, a4Hz}) {
   const dispatch = useDispatch();
+  const {haptics} = useServices();
   const [context, setContext] = useState(null);
   const [lockedMidi, setLockedMidi] = useState(null);
   const [tone, setTone] = useReferenceTone(context);
-  const tuner = useMemo(
-    () => createTuner({stringMidis, a4Hz}),
-    [stringMidis, a4Hz],
+  const monitor = useMemo(
+    () =>
+      createTunerMonitor({
+        stringMidis,
+        a4Hz,
+        onInTune: () => haptics.trigger('success'),
+      }),
+    [stringMidis, a4Hz, haptics],
   );
-  const tunerState = usePublishedState(tuner, context !== null);
 
   const audio = useAudio({
     mode: 'voice',
     onSamples(samples) {
       if (tone === null) {
-        tuner.processSamples(samples, lockedMidi);
+        monitor.processSamples(samples, lockedMidi);
       }
     },
     onStart(startedContext) {
@@ -65,20 +44,20 @@ export function useTuner({tuning: {stringMidis}, a4Hz}) {
       };
     },
     onStop() {
-      tuner.clearSignal();
+      monitor.clearSignal();
       setContext(null);
       setTone(null);
     },
   });
 
   function playTone(midi) {
-    tuner.clearSignal();
+    monitor.clearSignal();
     setTone({midi, hz: convertMidiToHz(midi, a4Hz)});
   }
 
   return {
     audio,
-    tunerState,
+    tunerState: monitor.tunerState,
     tone,
     lockedMidi,
     playTone,

@@ -1,19 +1,19 @@
 import {convertPowerToDb} from '../audio/level';
 import {computeSum} from '../math/statistics';
-import {HOP_SAMPLE_COUNT, MIN_VOICED_LEVEL_DB} from './pitchFrame';
+import {HOP_SAMPLE_COUNT} from './pitchFrame';
 
 /**
  * @param {number} hopCount Length of the RMS window.
- * @returns {(hop: Float32Array) => boolean} Takes each unfiltered hop and returns whether the RMS
- *   level of the window, without its DC offset, reaches MIN_VOICED_LEVEL_DB.
+ * @returns {(hop: Float32Array) => number} Takes each hop and returns the RMS level of the window in
+ *   dBFS, without its DC offset.
  */
-export function createLevelGate(hopCount) {
+export function createLevelMeter(hopCount) {
   const windowSampleCount = hopCount * HOP_SAMPLE_COUNT;
   const hopSums = new Array(hopCount).fill(0);
   const hopEnergies = new Array(hopCount).fill(0);
   let hopIndex = 0;
 
-  return function testLevel(hop) {
+  return function measureLevel(hop) {
     const sampleCount = hop.length;
     let sum = 0;
     let energy = 0;
@@ -28,6 +28,6 @@ export function createLevelGate(hopCount) {
 
     const mean = computeSum(hopSums) / windowSampleCount;
     const variance = computeSum(hopEnergies) / windowSampleCount - mean * mean;
-    return convertPowerToDb(variance) >= MIN_VOICED_LEVEL_DB;
+    return convertPowerToDb(variance);
   };
 }
