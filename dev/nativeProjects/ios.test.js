@@ -97,6 +97,17 @@ describe('Info.plist', () => {
     expect(info.CFBundleDisplayName).toBe(appJson.displayName);
   });
 
+  test('names a compiled scene delegate, which the iOS 27 SDK requires', () => {
+    const [{UISceneDelegateClassName}] =
+      info.UIApplicationSceneManifest.UISceneConfigurations
+        .UIWindowSceneSessionRoleApplication;
+    const className = UISceneDelegateClassName.replace(
+      '$(PRODUCT_MODULE_NAME).',
+      '',
+    );
+    expect(sourcePaths).toContain(`${APP}/${className}.swift`);
+  });
+
   test('allows only the portrait orientation', () => {
     expect(info.UISupportedInterfaceOrientations).toEqual([
       'UIInterfaceOrientationPortrait',
