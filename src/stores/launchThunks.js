@@ -1,6 +1,6 @@
 import {removeExports} from '../services/export/shareExport';
 import {flushStore} from './flushStore';
-import {recordLaunch} from './ratingThunks';
+import {recordLaunch, requestRatingIfDue} from './ratingThunks';
 import {loadCachedEntitlement, observeEntitlement} from './slices/entitlement';
 import {refreshMicrophonePermission} from './slices/permissions';
 
@@ -12,6 +12,7 @@ export const prepareLaunch =
     Promise.allSettled([
       dispatch(loadCachedEntitlement()),
       dispatch(refreshMicrophonePermission()),
+      dispatch(requestRatingIfDue()),
       removeExports(services.files),
     ]);
 

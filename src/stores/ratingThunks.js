@@ -1,30 +1,36 @@
+import {withTimeout} from '../services/async/withTimeout';
 import {flushStore} from './flushStore';
 import {selectSettings, updateSettings} from './slices/settings';
 
 const RATING_PROMPT_LAUNCH_COUNT = 7;
+const REVIEW_TIMEOUT_MS = 5000;
+
+/** Counts a cold start. */
+export const recordLaunch = () => (dispatch, getState) => {
+  const {launchCount} = selectSettings(getState());
+  dispatch(updateSettings({launchCount: launchCount + 1}));
+  return dispatch(flushStore());
+};
 
 /**
- * Counts a cold start, and requests the rating prompt once the count is reached. It runs only at
- * launch, before a recording can have started.
+ * Requests the rating prompt once, on the 7th launch. Dispatch it before `recordLaunch`, and await
+ * it before the first screen: Google Play shows the prompt after a network request, during which a
+ * recording could otherwise start. Rejects after REVIEW_TIMEOUT_MS.
  */
-export const recordLaunch =
+export const requestRatingIfDue =
   () =>
   async (dispatch, getState, {services}) => {
-    const settings = selectSettings(getState());
-    const launchCount = settings.launchCount + 1;
-    const isPromptDue =
-      launchCount >= RATING_PROMPT_LAUNCH_COUNT &&
-      !settings.ratingPromptShown &&
+    const {launchCount, ratingPromptShown} = selectSettings(getState());
+    const isDue =
+      launchCount + 1 >= RATING_PROMPT_LAUNCH_COUNT &&
+      !ratingPromptShown &&
       services.appLifecycle.isForeground();
-    dispatch(
-      updateSettings({
-        launchCount,
-        ratingPromptShown: settings.ratingPromptShown || isPromptDue,
-      }),
-    );
+    if (!isDue) {
+      return;
+    }
+    dispatch(updateSettings({ratingPromptShown: true}));
     // Without the stored flag, the prompt would be requested again at the next launch.
-    const isStored = await dispatch(flushStore());
-    if (isPromptDue && isStored) {
-      await services.review.requestReview();
+    if (await dispatch(flushStore({isSilent: true}))) {
+      await withTimeout(services.review.requestReview(), REVIEW_TIMEOUT_MS);
     }
   };

@@ -1,11 +1,14 @@
+import {screen} from '@testing-library/react-native';
 import {createFakeServices} from '../../dev/createFakeServices';
 import {seedStore} from '../../dev/seedStore';
+import {advanceTime, renderApp} from '../../dev/testing/renderApp';
 import {loadStore} from './loadStore';
-import {recordLaunch} from './ratingThunks';
+import {recordLaunch, requestRatingIfDue} from './ratingThunks';
 import {updateSettings} from './slices/settings';
 
 async function launchStore(services) {
   const store = await loadStore(services, {onWriteError() {}});
+  await store.dispatch(requestRatingIfDue());
   await store.dispatch(recordLaunch());
   return services.review.requestCount;
 }
@@ -37,4 +40,32 @@ test('requests no prompt while ratingPromptShown cannot be stored', async () => 
   const services = await createServicesAfterSixLaunches();
   services.storage.failsToWrite = true;
   expect(await launchStore(services)).toBe(0);
+});
+
+describe('on the 7th launch, Record', () => {
+  const queryRecordButton = () =>
+    screen.queryByRole('button', {name: 'Record'});
+
+  async function launchWithPendingReview() {
+    const services = await createServicesAfterSixLaunches();
+    let resolveReview;
+    services.review.requestReview = () =>
+      new Promise(resolve => (resolveReview = resolve));
+    await renderApp({services});
+    return resolveReview;
+  }
+
+  test('appears only when the review request has ended', async () => {
+    const resolveReview = await launchWithPendingReview();
+    expect(queryRecordButton()).toBeNull();
+    resolveReview();
+    await advanceTime(0);
+    expect(queryRecordButton()).toBeOnTheScreen();
+  });
+
+  test('appears after 5 s if the review request never ends', async () => {
+    await launchWithPendingReview();
+    await advanceTime(5000);
+    expect(queryRecordButton()).toBeOnTheScreen();
+  });
 });
