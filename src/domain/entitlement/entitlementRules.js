@@ -43,6 +43,19 @@ function estimatePeriod({purchasedAtMs}, trialDays, nowMs) {
 }
 
 /**
+ * Returns whether the store's answer counts even if it came from the store's offline cache. An
+ * empty answer may lack a purchase, and an expired purchase may no longer be in billing retry.
+ * @param {StorePurchase | null} purchase
+ */
+export function isAnswerConclusive(purchase, nowMs) {
+  if (!purchase) {
+    return false;
+  }
+  const {isRevoked, expiresAtMs} = purchase;
+  return isRevoked || expiresAtMs === null || expiresAtMs > nowMs;
+}
+
+/**
  * Converts the store's answer.
  * @param {StorePurchase | null} purchase
  * @param {{trialDays: number, nowMs: number}} context `trialDays` is that of the offer bought on

@@ -3,6 +3,7 @@ import {
   applyGracePeriod,
   createEntitlement,
   FREE_ENTITLEMENT,
+  isAnswerConclusive,
 } from '../../domain/entitlement/entitlementRules';
 import {createObservable} from '../async/createObservable';
 import {withTimeout} from '../async/withTimeout';
@@ -62,7 +63,7 @@ export function createBillingService({billing, secureStorage}) {
     }
     const cached = entitlement.get();
     entitlement.set(applyGracePeriod(cached, Date.now()));
-    // A free state is not written back, since it may stand for a cache that could not be read.
+    // A free state is not written back, since it may represent a cache that could not be read.
     if (cached.premium) {
       saveCache();
     }
@@ -70,8 +71,8 @@ export function createBillingService({billing, secureStorage}) {
 
   async function queryStore(requestNumber) {
     const purchase = await billing.getPurchase(YEARLY_PRODUCT_ID);
-    if (!purchase) {
-      // An offline store also lists nothing. Only a product query shows that it is reachable.
+    if (!isAnswerConclusive(purchase, Date.now())) {
+      // Only a product query shows that the store is reachable.
       await billing.getOffer(YEARLY_PRODUCT_ID);
     }
     applyAnswer(purchase, requestNumber);

@@ -54,6 +54,22 @@ describe('getStatus', () => {
     });
   });
 
+  test.each([
+    ['normal', true],
+    ['offline', false],
+  ])(
+    'with a listed purchase that expired 8 days ago, in mode %s, has premium %s',
+    async (mode, premium) => {
+      const {billing, service} = await createFixture({isSubscribed: true});
+      const purchase = await billing.getPurchase();
+      billing.getPurchase = async () => purchase;
+      billing.mode = mode;
+      jest.setSystemTime(purchase.expiresAtMs + 8 * DAY_MS);
+
+      expect((await service.getStatus()).premium).toBe(premium);
+    },
+  );
+
   test('ends premium on a revocation, even if the product query fails', async () => {
     const {billing, service} = await createFixture({isSubscribed: true});
     billing.setSubscription(createSubscription('refunded'));
