@@ -20,7 +20,7 @@ test('a tip leads to a warm-up that is sung and scored without a range test', as
   await launchApp(page, {input: 'singer', singer: 'accurate'});
   await pressControl(page, 'Discover', 'tab');
   await pressControl(page, /Why long notes drift flat/);
-  await pressControl(page, 'Practise: Long notes');
+  await pressControl(page, 'Sing: Long notes');
 
   await pressControl(page, 'Record');
   await expect(page.getByText(POSITION_FROM_3_SECONDS)).toBeVisible();

@@ -1,11 +1,11 @@
-const {expect, launchApp, pressControl, test} = require('./support/app');
+const {expect, pressControl, test} = require('./support/app');
+const {openProfile} = require('./support/profile');
 
 test('Progress continues to 30 days after a purchase, and a touch reads the oldest day', async ({
   page,
 }) => {
   await page.clock.setSystemTime(new Date(2027, 0, 11, 12));
-  await launchApp(page, {sampleData: 'typical', subscription: 'none'});
-  await pressControl(page, 'Profile', 'tab');
+  await openProfile(page, {sampleData: 'typical', subscription: 'none'});
   await pressControl(page, 'Progress');
 
   await pressControl(page, '30 days', 'radio');

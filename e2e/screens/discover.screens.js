@@ -1,9 +1,23 @@
-const {launchApp, pressControl, test} = require('../support/app');
+const {
+  launchApp,
+  pressControl,
+  setPreviewOption,
+  test,
+} = require('../support/app');
 const {captureState} = require('./support/captureState');
 
 async function openDiscover(page, options) {
   await launchApp(page, options);
   await pressControl(page, 'Discover', 'tab');
+}
+
+async function measureOctaveRange(page) {
+  await pressControl(page, /^Find your range/);
+  await pressControl(page, 'Start the test');
+  await pressControl(page, 'Use A2');
+  await setPreviewOption(page, 'toneHz', 220);
+  await pressControl(page, 'Use A3');
+  await pressControl(page, 'Done');
 }
 
 test('Discover without a vocal range', async ({page}) => {
@@ -19,8 +33,10 @@ test('Discover without a vocal range', async ({page}) => {
 });
 
 test('Discover with a vocal range', async ({page}) => {
-  await openDiscover(page, {sampleData: 'typical'});
-  await page.getByText('Gentle hum').last().scrollIntoViewIfNeeded();
+  await openDiscover(page, {sampleData: 'typical', input: 'tone', toneHz: 110});
+  await measureOctaveRange(page);
+  await captureState(page, 'discover-fitted');
+  await page.getByText('Hold one steady pitch').scrollIntoViewIfNeeded();
   await captureState(page, 'discover-collections');
   await pressControl(page, 'See all: Carols');
   await captureState(page, 'song-list');

@@ -15,7 +15,7 @@ test('Progress of a new user', async ({page}) => {
 test('Progress of a free user', async ({page}) => {
   await openProgress(page, {sampleData: 'typical'});
   await captureState(page, 'progress');
-  await page.getByText('Fastest metronome tempo').scrollIntoViewIfNeeded();
+  await page.getByText('Fastest tempo').scrollIntoViewIfNeeded();
   await captureState(page, 'progress-notes');
 });
 

@@ -38,6 +38,11 @@ export function formatPracticeTime(minutes) {
     : {value: String(Math.round(minutes / 60)), unit: 'hours'};
 }
 
+/** @returns {{value: string, unit: string}} */
+export function formatStreak(dayCount) {
+  return {value: String(dayCount), unit: dayCount === 1 ? 'day' : 'days'};
+}
+
 /** Returns the change from the first accuracy to the last, or null with fewer than two. */
 export function describeAccuracyChange(accuraciesPct) {
   const values = accuraciesPct.filter(value => value !== null).map(Math.round);

@@ -86,7 +86,7 @@ test('a tip opens its warm-up in Practice', async () => {
   await openDiscover();
   await pressControl(/Why long notes drift flat/);
 
-  await pressControl('Practise: Long notes');
+  await pressControl('Sing: Long notes');
 
   expect(queryButton('Song: Long notes')).toBeVisible();
 });

@@ -23,7 +23,7 @@ export default function TipScreen({route}) {
   const footer = warmUp && (
     <Button
       icon="microphone"
-      label={`Practise: ${warmUp.title}`}
+      label={`Sing: ${warmUp.title}`}
       onPress={() => openPractice(tip.warmUpId)}
     />
   );

@@ -22,9 +22,10 @@ const NOTICE_ICONS = {
 };
 
 function describeRenewal(offer, storeName) {
+  const renewalText = `Renews yearly unless you cancel in ${storeName} at least a day before.`;
   return offer?.trialDays > 0
-    ? `Charged when the trial ends. Renews yearly unless you cancel in ${storeName} at least a day before.`
-    : `Renews yearly unless you cancel in ${storeName} at least a day before.`;
+    ? `Charged when the trial ends. ${renewalText}`
+    : renewalText;
 }
 
 /** @param {{outcome: string | null}} props The outcome of the last purchase or restore. */

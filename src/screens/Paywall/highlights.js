@@ -20,7 +20,7 @@ const HIGHLIGHTS = [
     feature: 'layers',
     benefit: 'Unlimited layers',
     title: 'Room for every song',
-    detail: `Keep more than ${FREE_LAYER_LIMIT} melodies of your own`,
+    detail: `Keep more than ${FREE_LAYER_LIMIT} melodies`,
     Illustration: LayersIllustration,
   },
   {

@@ -67,6 +67,12 @@ test('explains the free plan after the grace period', async () => {
   ).toBeOnTheScreen();
 });
 
+test('ends a cached Premium past its grace period when the store times out', async () => {
+  await relaunchSubscriber('slow', new Date(2028, 2, 18, 12));
+  await advanceTime(10_000);
+  expect(screen.getByRole('heading', {name: 'Free plan'})).toBeOnTheScreen();
+});
+
 test('shows the streak, the minutes of 7 days and the vocal range', async () => {
   await openProfile({
     actions: [
@@ -79,6 +85,22 @@ test('shows the streak, the minutes of 7 days and the vocal range', async () => 
   expect(screen.getByLabelText('Streak, 2 days')).toBeOnTheScreen();
   expect(screen.getByLabelText('This week, 10 min')).toBeOnTheScreen();
   expect(screen.getByLabelText('Range, A2–E4')).toBeOnTheScreen();
+});
+
+test('shows practice under 30 s as less than a minute', async () => {
+  await openProfile({actions: [createLogAction('2027-03-10', 0.2)]});
+  expect(screen.getByLabelText('This week, <1 min')).toBeOnTheScreen();
+});
+
+test.each([
+  [/^Progress/, 'Progress'],
+  [/^History/, 'History'],
+  [/^Vocal range/, 'Vocal range'],
+  [/^Range,/, 'Vocal range'],
+])('%s opens the screen "%s"', async (name, title) => {
+  await openProfile();
+  await pressControl(name);
+  expect(screen.getByRole('heading', {name: title})).toBeOnTheScreen();
 });
 
 test('ends the streak at midnight while Profile is open', async () => {

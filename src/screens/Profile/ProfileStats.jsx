@@ -6,6 +6,10 @@ import {
   computeRecentMinutes,
   computeStreakDays,
 } from '../../domain/progress/practiceTotals';
+import {
+  formatPracticeTime,
+  formatStreak,
+} from '../../domain/progress/progressLabels';
 import ROUTE_NAME from '../../navigator/config/routeName';
 import {selectPracticeLogs} from '../../stores/slices/practiceLogs';
 import {selectSettings} from '../../stores/slices/settings';
@@ -16,20 +20,14 @@ export default function ProfileStats({now}) {
   const navigation = useNavigation();
   const logs = useSelector(selectPracticeLogs);
   const vocalRange = useSelector(state => selectSettings(state).vocalRange);
-  const streakDays = computeStreakDays(logs, now);
 
   return (
     <StatRow
       stats={[
-        {
-          label: 'Streak',
-          value: streakDays,
-          unit: streakDays === 1 ? 'day' : 'days',
-        },
+        {label: 'Streak', ...formatStreak(computeStreakDays(logs, now))},
         {
           label: 'This week',
-          value: Math.round(computeRecentMinutes(logs, now, DAYS_PER_WEEK)),
-          unit: 'min',
+          ...formatPracticeTime(computeRecentMinutes(logs, now, DAYS_PER_WEEK)),
         },
         {
           label: 'Range',

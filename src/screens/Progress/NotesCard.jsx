@@ -17,13 +17,24 @@ const BAR_COLORS = [
   {color: 'offPitch', directions: ['flat', 'sharp']},
 ];
 
-function describeNote({midi, noteCount, meanCents}) {
+function describeNote({midi, noteCount, meanCents, direction}) {
   const cents = Math.round(Math.abs(meanCents));
   const deviationText =
     cents === 0
       ? 'right on pitch'
       : `${formatCount(cents, 'cent')} ${meanCents < 0 ? 'flat' : 'sharp'}`;
-  return `${formatNoteName(midi)}: ${deviationText} on average, sung ${formatCount(noteCount, 'time')}`;
+  const countText = formatCount(noteCount, 'time');
+  return direction === null
+    ? `${formatNoteName(midi)}: ${deviationText} so far, sung only ${countText}`
+    : `${formatNoteName(midi)}: ${deviationText} on average, sung ${countText}`;
+}
+
+/** Returns the index of the largest deviation that enough notes support, or else 0. */
+function findInitialIndex(tendencies) {
+  const distances = tendencies.map(({direction, meanCents}) =>
+    direction === null ? -1 : Math.abs(meanCents),
+  );
+  return distances.indexOf(Math.max(...distances));
 }
 
 /** @param {{tendencies: import('../../domain/progress/computeNoteTendencies').NoteTendency[]}} props */
@@ -36,13 +47,14 @@ export default function NotesCard({tendencies}) {
     return <ProgressCard title="Your notes" subtitle={subtitle} />;
   }
 
-  const distances = tendencies.map(({meanCents}) => Math.abs(meanCents));
-  const maxDistance = Math.max(...distances);
+  const maxDistance = Math.max(
+    ...tendencies.map(({meanCents}) => Math.abs(meanCents)),
+  );
   const axisCents = Math.max(
     MIN_AXIS_CENTS,
     AXIS_STEP_CENTS * Math.ceil(maxDistance / AXIS_STEP_CENTS),
   );
-  const index = selectedIndex ?? distances.indexOf(maxDistance);
+  const index = selectedIndex ?? findInitialIndex(tendencies);
   const valueText = describeNote(tendencies[index]);
 
   return (

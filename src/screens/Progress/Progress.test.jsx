@@ -95,3 +95,34 @@ test('metronome practice alone shows its fastest tempo and no accuracy chart', a
   expect(screen.getByText('132 BPM')).toBeOnTheScreen();
   expect(screen.queryByRole('slider', {name: /^Accuracy/})).toBeNull();
 });
+
+describe('Your notes', () => {
+  // Each row is [midi, noteCount, centsSum].
+  const noteDeviations = [
+    [60, 10, 20],
+    [62, 10, -200],
+    [64, 3, -120],
+  ];
+  const logs = [createPracticeLog('2027-01-11', {noteDeviations})];
+  const getChart = () => screen.getByRole('slider', {name: /flat or sharp/});
+
+  test('starts on the largest deviation that has 10 notes', async () => {
+    await openProgress({logs});
+
+    expect(getChart()).toHaveAccessibilityValue({
+      text: 'D4: 20 cents flat on average, sung 10 times',
+    });
+  });
+
+  test('qualifies the deviation of a pitch with fewer notes', async () => {
+    await openProgress({logs});
+
+    fireEvent(getChart(), 'accessibilityAction', {
+      nativeEvent: {actionName: 'increment'},
+    });
+
+    expect(getChart()).toHaveAccessibilityValue({
+      text: 'E4: 40 cents flat so far, sung only 3 times',
+    });
+  });
+});

@@ -6,6 +6,7 @@ import {createColumnTicks} from '../../components/feature/charts/chartAxis';
 import {
   formatAxisLabel,
   formatPracticeTime,
+  formatStreak,
 } from '../../domain/progress/progressLabels';
 import AccuracyCard from './AccuracyCard';
 import MinutesCard from './MinutesCard';
@@ -27,11 +28,7 @@ export default function ProgressReport({progress, now}) {
     <>
       <StatRow
         stats={[
-          {
-            label: 'Streak',
-            value: streakDays,
-            unit: streakDays === 1 ? 'day' : 'days',
-          },
+          {label: 'Streak', ...formatStreak(streakDays)},
           {label: 'Practice', ...formatPracticeTime(progress.totalMinutes)},
           {label: 'Sessions', value: progress.sessionCount},
         ]}
@@ -48,7 +45,8 @@ export default function ProgressReport({progress, now}) {
         <ListGroup>
           <ListRow
             icon="metronome"
-            title="Fastest metronome tempo"
+            title="Fastest tempo"
+            subtitle="Metronome"
             trailing={<Text variant="heading">{bpmMax} BPM</Text>}
           />
         </ListGroup>

@@ -13,13 +13,14 @@ export default function LatencyRow() {
   const settings = useSelector(selectSettings);
   const outputRoute = useOutputRoute();
   const {latencyMs} = selectLatency(outputRoute, settings, microphone);
-  const delayName = outputRoute === 'bluetooth' ? 'Bluetooth delay' : 'delay';
+  const delayName =
+    outputRoute === 'bluetooth' ? 'Bluetooth delay' : 'Sound delay';
 
   return (
     <ListRow
       icon="timer-outline"
       title="Timing calibration"
-      subtitle={`Allowing for a ${delayName} of ${Math.round(latencyMs)} ms`}
+      subtitle={`${delayName}: ${Math.round(latencyMs)} ms`}
       onPress={() => navigation.navigate(ROUTE_NAME.LatencyCalibration)}
     />
   );

@@ -92,3 +92,12 @@ test('the Privacy Policy says that there is no cloud backup', async () => {
     screen.getByRole('heading', {name: 'No cloud backup'}),
   ).toBeOnTheScreen();
 });
+
+test.each(['Timing calibration', 'Terms of Use'])(
+  'the row "%s" opens its screen',
+  async title => {
+    await openSettings();
+    await pressControl(new RegExp(title));
+    expect(screen.getByRole('heading', {name: title})).toBeOnTheScreen();
+  },
+);
