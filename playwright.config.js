@@ -28,6 +28,7 @@ module.exports = defineConfig({
   use: {
     baseURL,
     launchOptions,
+    actionTimeout: 30_000,
     viewport: {width: 390, height: 844},
     colorScheme: 'dark',
   },
