@@ -76,9 +76,7 @@ test('a refused purchase can be retried, and the gated action then continues', a
   await expect(getHeading(page, 'Pitchline Premium')).toBeHidden();
 });
 
-test('the paywall rotates from the pressed feature to the next', async ({
-  page,
-}) => {
+test('the paywall rotates through its highlights', async ({page}) => {
   await launchApp(page);
   await pressControl(page, 'Library', 'tab');
   await pressControl(page, 'Import file');

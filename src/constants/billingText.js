@@ -1,7 +1,7 @@
 /** What the user reads for each outcome of BillingService's `purchaseYearly` and `restore`. */
 export const BILLING_MESSAGES = {
   pending:
-    'Your purchase is waiting for approval or payment. Premium unlocks as soon as it goes through.',
+    'Your purchase is waiting for approval or payment. Premium unlocks after that.',
   cancelled: 'Purchase cancelled. You were not charged.',
   failed:
     'The purchase did not go through. Check your connection and payment method, then try again.',

@@ -7,9 +7,9 @@ import {useAsyncValue} from './useAsyncValue';
 export function useOffer() {
   const {billingService} = useServices();
   const {premium, isOffline} = useSelector(selectEntitlement);
-  const {value, error, isLoading, reload} = useAsyncValue(
+  const {value, error, reload} = useAsyncValue(
     premium ? null : `offer:${isOffline}`,
     billingService.getOffer,
   );
-  return {offer: value, isUnavailable: error !== null, isLoading, reload};
+  return {offer: value, isUnavailable: error !== null, reload};
 }

@@ -1,4 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
 import {createFakeServices} from '../../../dev/createFakeServices';
 import {createFakeBilling, createSubscription} from '../../../dev/fakeBilling';
 import {
@@ -103,4 +104,25 @@ test('opens the Terms of Use', async () => {
   expect(
     screen.getByRole('heading', {name: 'The free trial'}),
   ).toBeOnTheScreen();
+});
+
+describe('in a window 640 high', () => {
+  const defaultWindow = Dimensions.get('window');
+  afterEach(() => act(() => Dimensions.set({window: defaultWindow})));
+
+  const hasScrollParent = node =>
+    node !== null &&
+    (node.type === 'RCTScrollView' || hasScrollParent(node.parent));
+
+  test.each([
+    [1.3, false],
+    [1.5, true],
+  ])(
+    'at fontScale %d, the footer scrolls: %s',
+    async (fontScale, isExpected) => {
+      Dimensions.set({window: {...defaultWindow, height: 640, fontScale}});
+      await openPaywall();
+      expect(hasScrollParent(getSubscribeButton())).toBe(isExpected);
+    },
+  );
 });
