@@ -38,27 +38,32 @@ const HISTORY_SIZES = {
   heavy: {count: 5000, intervalHours: 5.2},
 };
 const DURATION_MS = 30_000;
+const FREE_MODE_INTERVAL = 4;
 
 /** Builds the records of sessions without files, newest first. Older ones score lower. */
 export function generateSessionRecords({count, intervalHours}, now) {
   const getRandom = createRandom(3);
   return Array.from({length: count}, (_, index) => {
     const layer = PRESET_LAYERS[index % 5];
+    const isFreeMode = index % FREE_MODE_INTERVAL === FREE_MODE_INTERVAL - 1;
     const id = `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`;
     const noteScores = layer.notes.map(({midi}, noteIndex) => {
       const cents = 30 * (getRandom() - 0.5) - 5 * Math.max(0, midi - 68);
       return {midi, noteIndex, cents, voicedFrameCount: 50};
     });
     const score = {
-      accuracyPct: 80 - (24 * index) / count + 10 * (getRandom() - 0.5),
+      accuracyPct:
+        (isFreeMode ? 88 : 80) -
+        (24 * index) / count +
+        10 * (getRandom() - 0.5),
       scoredFrameCount: 50 * noteScores.length,
       noteScores,
       hitNoteCount: noteScores.filter(({cents}) => Math.abs(cents) <= 25)
         .length,
       vibrato: {rateHz: 5 + getRandom(), extentCents: 15 + 20 * getRandom()},
-      meanOnsetMs: 80 + 80 * getRandom(),
+      meanOnsetMs: isFreeMode ? null : 80 + 80 * getRandom(),
     };
-    const snapshot = createTestSnapshot(layer, {
+    const snapshot = createTestSnapshot(isFreeMode ? null : layer, {
       id,
       now: subHours(now, 60 + index * intervalHours),
     });

@@ -58,6 +58,35 @@ describe('diagnosis', () => {
     ).toBe('distantPitch');
   });
 
+  test('a singer of another tune gives wrongNotes', () => {
+    const reverseContour = midi => midi && 136 - midi;
+
+    expect(
+      diagnoseSession(
+        scoreSinger(
+          createTestSnapshot(SONG),
+          SINGER_PROFILES.accurate,
+          reverseContour,
+        ),
+      ).errorPattern,
+    ).toBe('wrongNotes');
+  });
+
+  test('leaps that are not attempted are not called flat', () => {
+    const pitches = [60, 62, 67, 60, 62, 67, 60, 62, 67, 60, 62, 67];
+    const snapshot = createTestSnapshot(
+      createTestLayer(pitches.map(midi => [midi, 500])),
+    );
+
+    expect(
+      diagnoseSession(
+        scoreSinger(snapshot, SINGER_PROFILES.accurate, midi =>
+          Math.min(midi, 62.1),
+        ),
+      ),
+    ).toBeNull();
+  });
+
   test('an accurate singer has none on any preset', () => {
     const diagnoses = PRESET_LAYERS.map(layer =>
       diagnoseSession(

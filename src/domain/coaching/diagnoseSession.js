@@ -8,12 +8,17 @@ const MIN_BIAS_CENTS = 15;
 const MIN_DRIFT_CENTS = 18;
 const MIN_LEAP_SEMITONES = 4;
 const MIN_LATE_ONSET_MS = 180;
-const MIN_DISTANT_CENTS = 100;
+const MIN_LEAP_CENTS = 20;
+const MIN_DISTANT_CENTS = 80;
+// A note further from its target is another note, which says nothing about intonation.
+const MAX_INTONATION_CENTS = 100;
+const MIN_WRONG_NOTE_SHARE = 0.5;
 
 /**
  * @typedef {object} Diagnosis
- * @property {'distantPitch' | 'flatOnLeaps' | 'drift' | 'bias' | 'lateOnset'} errorPattern
- * @property {number} amount The median: milliseconds for 'lateOnset', otherwise signed cents.
+ * @property {'distantPitch' | 'wrongNotes' | 'flatOnLeaps' | 'drift' | 'bias' | 'lateOnset'} errorPattern
+ * @property {number} amount The median in signed cents, but milliseconds for 'lateOnset' and a note
+ *   count for 'wrongNotes'.
  * @property {number} [noteIndex] The layer note that shows the pattern most clearly.
  */
 
@@ -33,6 +38,7 @@ function findConsistentMedian(values, threshold, minCount) {
 }
 
 const listCents = notes => notes.map(({cents}) => cents);
+const isNearTarget = ({cents}) => Math.abs(cents) <= MAX_INTONATION_CENTS;
 
 function findLowestNote(notes, getValue) {
   return notes.reduce((lowest, note) =>
@@ -41,12 +47,23 @@ function findLowestNote(notes, getValue) {
 }
 
 function detectDistantPitch(sungNotes) {
-  const amount = findConsistentMedian(
-    listCents(sungNotes),
-    MIN_DISTANT_CENTS,
-    MIN_SUBSET_NOTE_COUNT,
-  );
-  return amount && {errorPattern: 'distantPitch', amount};
+  const amount = computeMedian(listCents(sungNotes));
+  const agreeingCount = sungNotes.filter(
+    ({cents}) => Math.abs(cents - amount) < MAX_INTONATION_CENTS,
+  ).length;
+  const isSupported =
+    agreeingCount >= MIN_SUBSET_NOTE_COUNT &&
+    agreeingCount >= MIN_AGREEING_SHARE * sungNotes.length &&
+    Math.abs(amount) >= MIN_DISTANT_CENTS;
+  return isSupported && {errorPattern: 'distantPitch', amount};
+}
+
+function detectWrongNotes(sungNotes) {
+  const amount = sungNotes.filter(note => !isNearTarget(note)).length;
+  const isSupported =
+    amount >= MIN_SUBSET_NOTE_COUNT &&
+    amount >= MIN_WRONG_NOTE_SHARE * sungNotes.length;
+  return isSupported && {errorPattern: 'wrongNotes', amount};
 }
 
 function detectFlatLeaps(sungNotes) {
@@ -58,7 +75,7 @@ function detectFlatLeaps(sungNotes) {
   );
   const amount = findConsistentMedian(
     listCents(leaps),
-    MIN_BIAS_CENTS,
+    MIN_LEAP_CENTS,
     MIN_SUBSET_NOTE_COUNT,
   );
   const isSpecificToLeaps =
@@ -115,8 +132,7 @@ function detectLateOnsets(sungNotes) {
 }
 
 // A pattern precedes those that it can cause: drift lowers long notes, which leaps often reach.
-const DETECTORS = [
-  detectDistantPitch,
+const INTONATION_DETECTORS = [
   detectDrift,
   detectFlatLeaps,
   detectBias,
@@ -135,5 +151,11 @@ export function diagnoseSession(noteScores) {
       intervalSemitones: note.midi - (noteScores[index - 1] ?? note).midi,
     }))
     .filter(({cents}) => cents !== null);
-  return DETECTORS.map(detect => detect(sungNotes)).find(Boolean) ?? null;
+  const nearNotes = sungNotes.filter(isNearTarget);
+  const diagnoses = [
+    detectDistantPitch(sungNotes),
+    detectWrongNotes(sungNotes),
+    ...INTONATION_DETECTORS.map(detect => detect(nearNotes)),
+  ];
+  return diagnoses.find(Boolean) ?? null;
 }

@@ -1,5 +1,7 @@
 import {createTestLayer} from '../../../dev/testing/createTestLayer';
-import {findWordAt, splitPhrases} from './splitPhrases';
+import {PRESET_LAYERS} from '../presets/presetLayers';
+import {findWordAt} from './lyrics';
+import {splitPhrases} from './splitPhrases';
 
 const createNotes = text =>
   createTestLayer(
@@ -9,17 +11,54 @@ const createNotes = text =>
 const listStartIndices = notes =>
   splitPhrases(notes).map(({startIndex}) => startIndex);
 
-test('splits at the end of a clause, but not of a very short one', () => {
-  const notes = createNotes(
-    'A- ma- zing grace, how sweet the sound, that saved',
+test.each([
+  [
+    'at a capital after a comma',
+    'see the morn- ing light, Hear the riv- er',
+    [0, 5],
+  ],
+  [
+    'not at a capital inside a clause',
+    'we wish you a mer- ry Christ- mas and more',
+    [0],
+  ],
+  ['not after a short exclamation', 'Oh! Su- san- na, do not cry', [0]],
+  [
+    'a long line at its clause',
+    'it rained all night the day I left, the weath- er it was dry',
+    [0, 8],
+  ],
+  [
+    'a long line without clauses at a central word',
+    'aaaaa bbbbb ccccc ddddd eeeee fffff ggggg hhhhh iiiii jjjjj',
+    [0, 5],
+  ],
+])('splits %s', (name, text, expectedIndices) => {
+  expect(listStartIndices(createNotes(text))).toEqual(expectedIndices);
+});
+
+test('splits lyrics whose word never ends into phrases of at most 32 notes', () => {
+  const notes = createNotes(new Array(64).fill('a-').join(' '));
+
+  expect(listStartIndices(notes)).toEqual([0, 32]);
+});
+
+test('every phrase of a preset ends with punctuation', () => {
+  const lastLyrics = PRESET_LAYERS.flatMap(({notes}) =>
+    splitPhrases(notes).map(
+      ({endIndex}) =>
+        notes.slice(0, endIndex).findLast(note => note.lyric).lyric,
+    ),
   );
 
-  expect(listStartIndices(notes)).toEqual([0, 8]);
+  expect(lastLyrics.filter(lyric => !/[,.;!?]$/.test(lyric))).toEqual([]);
 });
 
 test('keeps a melisma with its syllable', () => {
   expect(
-    listStartIndices(createNotes('the river runs to the sea. _ _ And then')),
+    listStartIndices(
+      createNotes('the river runs to the sea. _ _ And then it sleeps'),
+    ),
   ).toEqual([0, 8]);
 });
 

@@ -69,24 +69,26 @@ function findBoundaries(midiValues) {
  * Segments a free-mode curve into held notes, each targeting its nearest semitone. Unlike
  * transcription, it keeps a note with a wide vibrato whole and leaves out short notes.
  * @param {import('../pitch/createPitchCurve').PitchCurve} curve
- * @returns {import('../sessions/createTimeline').TargetNote[]}
+ * @returns {Generator<import('../sessions/createTimeline').TargetNote>}
  */
-export function findSustainedNotes(curve) {
-  const ranges = findVoicedRuns(curve).flatMap(run => {
-    const boundaries = findBoundaries(curve.slice(run.start, run.end));
-    return boundaries.slice(1).map((end, index) => ({
-      start: run.start + boundaries[index],
-      end: run.start + end,
-    }));
-  });
-  return ranges
-    .filter(({start, end}) => end - start >= MIN_NOTE_FRAME_COUNT)
-    .map(({start, end}, noteIndex) => ({
-      startMs: start * FRAME_INTERVAL_MS,
-      durationMs: (end - start) * FRAME_INTERVAL_MS,
-      midi: Math.round(computeCenterPitch(curve.slice(start, end))),
-      lyric: null,
-      noteIndex,
-      loopIteration: 0,
-    }));
+export function* findSustainedNotes(curve) {
+  let noteIndex = 0;
+  for (const run of findVoicedRuns(curve)) {
+    const midiValues = curve.slice(run.start, run.end);
+    const boundaries = findBoundaries(midiValues);
+    for (let index = 1; index < boundaries.length; index++) {
+      const start = boundaries[index - 1];
+      const end = boundaries[index];
+      if (end - start >= MIN_NOTE_FRAME_COUNT) {
+        yield {
+          startMs: (run.start + start) * FRAME_INTERVAL_MS,
+          durationMs: (end - start) * FRAME_INTERVAL_MS,
+          midi: Math.round(computeCenterPitch(midiValues.slice(start, end))),
+          lyric: null,
+          noteIndex: noteIndex++,
+          loopIteration: 0,
+        };
+      }
+    }
+  }
 }

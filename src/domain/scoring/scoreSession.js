@@ -1,7 +1,8 @@
 import {computeMean, computeSum} from '../math/statistics';
-import {computeCents} from '../pitch/pitchConversion';
+import {CENTS_PER_SEMITONE} from '../pitch/pitchConversion';
 import {FRAME_INTERVAL_MS} from '../pitch/pitchFrame';
 import {createSessionTimeline} from '../sessions/sessionSnapshot';
+import {runToCompletion} from '../tasks/runToCompletion';
 import {findSustainedNotes} from './findSustainedNotes';
 import {combineVibratos} from './measureVibrato';
 import {MAX_ONSET_MS, scoreNote} from './scoreNote';
@@ -22,11 +23,7 @@ function isCovered(note, endMs) {
   return endMs - note.startMs >= Math.min(note.durationMs / 2, MAX_ONSET_MS);
 }
 
-function scoreAgainstMelody(timeline, curve, toleranceCents) {
-  const endMs = curve.length * FRAME_INTERVAL_MS;
-  const startedNotes = timeline
-    .getNotes(0, endMs)
-    .map(note => scoreNote(note, curve, toleranceCents));
+function summarizeMelody(startedNotes, endMs) {
   const noteScores = startedNotes.filter(note => isCovered(note, endMs));
   const onsetsMs = noteScores
     .map(({onsetMs}) => onsetMs)
@@ -44,31 +41,48 @@ function scoreAgainstMelody(timeline, curve, toleranceCents) {
   };
 }
 
-function scoreFreeMode(curve, toleranceCents) {
-  const voicedMidi = curve.filter(midi => midi > 0);
-  const isInTune = midi =>
-    Math.abs(computeCents(midi, Math.round(midi))) <= toleranceCents;
+function summarizeFreeMode(noteScores, curve, toleranceCents) {
+  const toleranceSemitones = toleranceCents / CENTS_PER_SEMITONE;
+  let scoredFrameCount = 0;
+  let inTuneFrameCount = 0;
+  for (let index = 0; index < curve.length; index++) {
+    const midi = curve[index];
+    if (midi > 0) {
+      scoredFrameCount += 1;
+      if (Math.abs(midi - Math.round(midi)) <= toleranceSemitones) {
+        inTuneFrameCount += 1;
+      }
+    }
+  }
   return {
-    noteScores: findSustainedNotes(curve).map(note =>
-      scoreNote(note, curve, toleranceCents),
-    ),
-    scoredFrameCount: voicedMidi.length,
-    inTuneFrameCount: voicedMidi.filter(isInTune).length,
+    noteScores,
+    scoredFrameCount,
+    inTuneFrameCount,
     meanOnsetMs: null,
     missedOnsetCount: 0,
   };
 }
 
 /**
+ * Scores a session note by note, so that the caller can pause in between.
  * @param {import('../sessions/sessionSnapshot').SessionSnapshot} snapshot
  * @param {import('../pitch/createPitchCurve').PitchCurve} curve Already shifted by the latency.
- * @returns {SessionScore}
+ * @returns {Generator<number, SessionScore>} Yields its progress from 0 to 1.
  */
-export function scoreSession(snapshot, curve) {
+export function* createScoringTask(snapshot, curve) {
+  const {toleranceCents} = snapshot;
   const timeline = createSessionTimeline(snapshot);
+  const endMs = curve.length * FRAME_INTERVAL_MS;
+  const notes = timeline?.getNotes(0, endMs) ?? findSustainedNotes(curve);
+  const scoredNotes = [];
+  for (const note of notes) {
+    scoredNotes.push(scoreNote(note, curve, toleranceCents));
+    yield note.startMs / endMs;
+  }
+
   const {inTuneFrameCount, ...score} = timeline
-    ? scoreAgainstMelody(timeline, curve, snapshot.toleranceCents)
-    : scoreFreeMode(curve, snapshot.toleranceCents);
+    ? summarizeMelody(scoredNotes, endMs)
+    : summarizeFreeMode(scoredNotes, curve, toleranceCents);
   return {
     ...score,
     accuracyPct: (100 * inTuneFrameCount) / Math.max(1, score.scoredFrameCount),
@@ -77,4 +91,9 @@ export function scoreSession(snapshot, curve) {
       score.noteScores.map(note => note.vibrato).filter(Boolean),
     ),
   };
+}
+
+/** @returns {SessionScore} The result of `createScoringTask`, run without a pause. */
+export function scoreSession(snapshot, curve) {
+  return runToCompletion(createScoringTask(snapshot, curve));
 }

@@ -1,3 +1,4 @@
+import {usePreventRemove} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
 import {useState} from 'react';
 import {View} from 'react-native';
@@ -57,6 +58,9 @@ export default function HistoryScreen({navigation}) {
   const items = listHistoryItems(sessions);
   const selectedCount = selectedIds?.size ?? 0;
   const isAllSelected = selectedCount === sessions.length;
+
+  // Back leaves selection mode first.
+  usePreventRemove(selectedIds !== null, () => setSelectedIds(null));
 
   if (sessions.length === 0) {
     return <EmptyHistory />;

@@ -52,6 +52,15 @@ test('deletes several selected sessions at once', async () => {
   expect(screen.getByText(/^1 recording uses/)).toBeOnTheScreen();
 });
 
+test('Back leaves selection mode before it leaves History', async () => {
+  await openHistory(3);
+  await pressControl('Select');
+
+  await pressControl('Back');
+
+  expect(screen.getByRole('button', {name: 'Select'})).toBeOnTheScreen();
+});
+
 test('mounts only the visible rows of 5,000 sessions', async () => {
   await openHistory(5000);
 

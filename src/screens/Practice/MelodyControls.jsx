@@ -60,7 +60,7 @@ export default function MelodyControls({layer, options, audio}) {
           icon="repeat"
           label="Loop"
           isActive={setup.loop !== null}
-          disabled={!isIdle}
+          isReadOnly={!isIdle}
           onPress={options.toggleLoop}
           style={styles.action}
         />
@@ -69,7 +69,7 @@ export default function MelodyControls({layer, options, audio}) {
           icon="speedometer"
           label={`${setup.speedPct / 100}×`}
           isActive={setup.speedPct !== 100}
-          disabled={!isIdle}
+          isReadOnly={!isIdle}
           onPress={() => setOpenSheet('speed')}
           style={styles.action}
         />
@@ -77,7 +77,7 @@ export default function MelodyControls({layer, options, audio}) {
           icon="music-accidental-sharp"
           label={`Key ${formatSigned(setup.transposeSemitones)}`}
           isActive={setup.transposeSemitones !== 0}
-          disabled={!isIdle}
+          isReadOnly={!isIdle}
           onPress={() => setOpenSheet('key')}
           style={styles.action}
         />

@@ -19,6 +19,13 @@ import Transport from './Transport';
 import {usePracticeAudio} from './usePracticeAudio';
 import {usePracticeSetup} from './usePracticeSetup';
 
+function getMutedText({isPlayingReference, capture}) {
+  if (isPlayingReference) {
+    return 'Playing';
+  }
+  return capture.stopReason === null ? null : 'Paused';
+}
+
 export default function PracticeScreen({navigation, route}) {
   const styles = useStyles(createStyles);
   const dispatch = useDispatch();
@@ -68,7 +75,7 @@ export default function PracticeScreen({navigation, route}) {
           <>
             <PitchReadout
               monitor={audio.monitor}
-              isMuted={audio.isPlayingReference}
+              mutedText={getMutedText(audio)}
             />
             <LiveRoll layer={layer} options={options} audio={audio} />
             {layer && (

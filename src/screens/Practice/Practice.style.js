@@ -32,11 +32,11 @@ export default ({colors}) => ({
   transport: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 18,
+    gap: 10,
     paddingTop: 4,
     paddingBottom: 8,
   },
-  freeTransport: {gap: SIZES.gap, paddingTop: 14, paddingBottom: 14},
+  freeTransport: {gap: 6, paddingTop: 14, paddingBottom: 14},
   transportLeft: {
     flex: 1,
     flexDirection: 'row',
@@ -50,5 +50,5 @@ export default ({colors}) => ({
   freeSide: {flex: 1, alignItems: 'center'},
 
   sheetValue: {alignItems: 'center', gap: 2},
-  sheetChoices: {flexDirection: 'row', gap: 8},
+  sheetChoices: {flexDirection: 'row', gap: 6},
 });

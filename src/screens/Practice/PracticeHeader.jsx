@@ -41,7 +41,7 @@ export default function PracticeHeader({
     <View style={styles.header}>
       <Touchable
         aria-label={`Song: ${title}`}
-        disabled={isDisabled}
+        isReadOnly={isDisabled}
         onPress={onPickLayer}
         style={styles.picker}>
         {summary ? (
@@ -65,7 +65,7 @@ export default function PracticeHeader({
             {describeLayer(summary, a4Hz)}
           </Text>
         </View>
-        <Icon name="chevron-down" />
+        {!isDisabled && <Icon name="chevron-down" />}
       </Touchable>
       <IconButton
         icon="history"

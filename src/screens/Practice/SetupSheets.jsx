@@ -15,7 +15,7 @@ import {useStyles} from '../../hooks/useStyles';
 import ROUTE_NAME from '../../navigator/config/routeName';
 import createStyles from './Practice.style';
 
-const SPEED_CHOICES_PCT = [50, 75, 100, 125, 150];
+const SPEED_CHOICES_PCT = [50, 75, 100, 125];
 const SPEED_STEP_PCT = 5;
 const KEY_STEPS = [
   {semitones: -12, label: '−12', name: 'Down an octave'},

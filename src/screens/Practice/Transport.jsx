@@ -81,7 +81,9 @@ export default function Transport({hasLayer, isLoading, audio, onPickLayer}) {
           {status === 'recording' ? (
             <ElapsedTime monitor={audio.monitor} />
           ) : (
-            <Caption>Record for a score</Caption>
+            <Caption>
+              {status === 'saving' ? 'Scoring…' : 'Record for a score'}
+            </Caption>
           )}
         </View>
       </View>
@@ -100,14 +102,15 @@ export default function Transport({hasLayer, isLoading, audio, onPickLayer}) {
           icon="headphones"
           label={getGuideText(audibility)}
           variant={audibility.isAudible ? 'tinted' : 'surface'}
-          disabled={!isIdle}
+          disabled={!isIdle && !audibility.isAudible}
+          isReadOnly={!isIdle}
           onPress={audibility.toggleAudibility}
         />
       </View>
       {recordButton}
       <View style={styles.transportRight}>
         <IconButton
-          icon={isPlayingReference ? 'pause' : 'play'}
+          icon={isPlayingReference ? 'stop' : 'play'}
           label={isPlayingReference ? 'Stop listening' : 'Listen'}
           variant={isPlayingReference ? 'tinted' : 'surface'}
           disabled={!isIdle || isLoading}

@@ -1,13 +1,11 @@
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useSelector} from 'react-redux';
 import uuid from 'react-native-uuid';
 import {usePlayhead} from '../../components/feature/pianoRoll/usePlayhead';
-import {useServices} from '../../context/ServicesContext';
 import {createTimeline} from '../../domain/sessions/createTimeline';
-import {selectLatency} from '../../domain/sessions/selectLatency';
 import {createSessionSnapshot} from '../../domain/sessions/sessionSnapshot';
 import {useAudio} from '../../hooks/useAudio';
-import {useOutputRoute} from '../../hooks/useOutputRoute';
+import {useLatency} from '../../hooks/useLatency';
 import {createPitchMonitor} from '../../services/practice/createPitchMonitor';
 import {selectSettings} from '../../stores/slices/settings';
 import {useReferenceAudibility} from './useReferenceAudibility';
@@ -31,12 +29,11 @@ function useMonitorClock(monitor, playhead) {
  * @param {import('../../domain/sessions/createTimeline').TimelineSetup} setup
  */
 export function usePracticeAudio(layer, setup) {
-  const {microphone} = useServices();
   const settings = useSelector(selectSettings);
-  const outputRoute = useOutputRoute();
+  const {latencyMs} = useLatency();
   const voicePlayhead = usePlayhead();
   const referencePlayhead = usePlayhead();
-  const audibility = useReferenceAudibility(outputRoute);
+  const audibility = useReferenceAudibility();
   const playback = useReferencePlayback(
     setup,
     settings.a4Hz,
@@ -72,6 +69,15 @@ export function usePracticeAudio(layer, setup) {
     },
   });
 
+  // Singers connect headphones here for the guide, so a route change needs no tap to resume.
+  const {stopReason, restart} = capture;
+  const restartCapture = useEffectEvent(() => restart());
+  useEffect(() => {
+    if (stopReason === 'routeChange') {
+      restartCapture();
+    }
+  }, [stopReason]);
+
   const monitor = recording.monitor ?? idleMonitor;
   const runningTimeline =
     recording.monitor?.source.timeline ?? playback.timeline;
@@ -92,10 +98,9 @@ export function usePracticeAudio(layer, setup) {
 
   function startRecording() {
     playback.stop();
-    if (capture.stopReason !== null) {
-      capture.restart();
+    if (stopReason !== null) {
+      restart();
     }
-    const {latencyMs} = selectLatency(outputRoute, settings, microphone);
     const snapshot = createSessionSnapshot({
       id: uuid.v4(),
       now: new Date(),

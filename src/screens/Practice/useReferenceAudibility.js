@@ -1,13 +1,14 @@
 import {useState} from 'react';
 import {showToast} from '../../components/common/Toast/showToast';
 import {useConfirm} from '../../context/ConfirmContext';
+import {useOutputRoute} from '../../hooks/useOutputRoute';
 
 /**
  * Decides whether the melody plays while recording. From a speaker the microphone would score it as
  * the singer, and only a wired connection proves that the output is headphones.
- * @param {import('../../services/serviceTypes').OutputRoute} outputRoute
  */
-export function useReferenceAudibility(outputRoute) {
+export function useReferenceAudibility() {
+  const outputRoute = useOutputRoute();
   const confirm = useConfirm();
   const [choice, setChoice] = useState({
     outputRoute,

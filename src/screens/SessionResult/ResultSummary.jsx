@@ -10,16 +10,18 @@ import Text from '../../components/common/Text';
 import Touchable from '../../components/common/Touchable';
 import AccuracyRing from '../../components/feature/sessions/AccuracyRing';
 import {describeAccuracy} from '../../components/feature/sessions/sessionText';
+import {assessCoverage} from '../../domain/coaching/assessCoverage';
 import {compareWithEarlier} from '../../domain/coaching/compareWithEarlier';
 import {diagnoseSession} from '../../domain/coaching/diagnoseSession';
 import {useStyles} from '../../hooks/useStyles';
 import {selectSessions} from '../../stores/slices/sessions';
 import {
   describeChange,
+  describeIneligibility,
   getAdvice,
   getHeadline,
-  listExplanations,
-} from './resultText';
+} from './coachingText';
+import {listExplanations} from './resultText';
 import createStyles from './SessionResult.style';
 
 function listStats(session, missedOnsetCount) {
@@ -75,10 +77,13 @@ export default function ResultSummary({session, analysis}) {
   const [isExplaining, setIsExplaining] = useState(false);
   const comparison = compareWithEarlier(session, useSelector(selectSessions));
   const changePct = comparison?.changePct ?? null;
-  const diagnosis =
-    analysis && session.layerId
-      ? diagnoseSession(analysis.score.noteScores)
-      : null;
+  const noteScores = analysis?.score.noteScores ?? [];
+  const coverage = assessCoverage(session, noteScores);
+  const hasMelody = session.layerId !== null;
+  const diagnosis = hasMelody ? diagnoseSession(noteScores) : null;
+  const coaching = {coverage, comparison, diagnosis};
+  const isIneligible =
+    hasMelody && comparison === null && coverage.level === 'sufficient';
   const missedOnsetCount =
     session.scoredFrameCount > 0 ? (analysis?.score.missedOnsetCount ?? 0) : 0;
   const explain = () => setIsExplaining(true);
@@ -97,12 +102,17 @@ export default function ResultSummary({session, analysis}) {
         </Touchable>
         <View style={styles.heroText}>
           <Text role="heading" variant="heading">
-            {getHeadline(session, comparison)}
+            {getHeadline(session, coaching)}
           </Text>
           <Text variant="detail" color="mutedText">
-            {getAdvice(session, diagnosis, analysis?.snapshot)}
+            {getAdvice(session, coaching, analysis?.snapshot)}
           </Text>
           {changePct !== null && <Change changePct={changePct} />}
+          {isIneligible && (
+            <Text variant="caption" color="accentText">
+              {describeIneligibility(session)}
+            </Text>
+          )}
         </View>
       </View>
       <StatRow

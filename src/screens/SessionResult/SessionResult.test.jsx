@@ -142,6 +142,12 @@ test('Practice offers the octave move before the next take', async () => {
   expect(screen.getByRole('button', {name: 'Key −12'})).toBeOnTheScreen();
 });
 
+test('a slower session says that it sets no best score', async () => {
+  await openResult(await seedSession({snapshot: {...SNAPSHOT, speedPct: 95}}));
+
+  expect(screen.getByText('Slower takes do not set a best')).toBeOnTheScreen();
+});
+
 test('free mode is labelled', async () => {
   await openResult(
     await seedSession({

@@ -9,6 +9,9 @@ import {decodeJson, encodeJson} from '../storage/jsonCodec';
 const SESSIONS_DIRECTORY = 'sessions';
 const TRASH_DIRECTORY = 'trash';
 
+// 81.92 s of frames.
+const FRAME_BLOCK_BYTES = 65_536;
+
 const getDirectory = sessionId => `${SESSIONS_DIRECTORY}/${sessionId}`;
 
 export const getAudioPath = sessionId =>
@@ -40,8 +43,23 @@ export async function readSnapshot(files, sessionId, revision) {
   return sessionSnapshotSchema.parse(decodeJson(bytes));
 }
 
+/** Passes a session's frames to `onBlock` in order. The UI can render between two blocks. */
+export async function readFrameBlocks(files, sessionId, onBlock) {
+  const path = getFramesPath(sessionId);
+  const sizeBytes = await files.getSize(path);
+  if (sizeBytes === null) {
+    throw new Error(`Frame file ${path} does not exist`);
+  }
+  for (let position = 0; position < sizeBytes; position += FRAME_BLOCK_BYTES) {
+    const length = Math.min(FRAME_BLOCK_BYTES, sizeBytes - position);
+    onBlock(decodeFrames(await files.readBytes(path, {position, length})));
+  }
+}
+
 export async function readFrames(files, sessionId) {
-  return decodeFrames(await files.readBytes(getFramesPath(sessionId)));
+  const blocks = [];
+  await readFrameBlocks(files, sessionId, frames => blocks.push(frames));
+  return blocks.flat();
 }
 
 /** Describes the audio that a WAV file really holds. A missing file has a duration of 0. */

@@ -8,10 +8,16 @@ import createStyles from './style';
 /** A small pill for an option. Pass `role` and the matching `aria-` state if it is a toggle. */
 export default function Chip({label, icon, isActive = false, style, ...props}) {
   const styles = useStyles(createStyles);
-  const color = isActive ? 'accentText' : 'text';
+  const inactiveColor = props.isReadOnly ? 'mutedText' : 'text';
+  const color = isActive ? 'accentText' : inactiveColor;
   return (
     <Touchable aria-label={label} {...props} style={[styles.target, style]}>
-      <View style={[styles.pill, isActive && styles.activePill]}>
+      <View
+        style={[
+          styles.pill,
+          isActive && styles.activePill,
+          props.isReadOnly && styles.readOnlyPill,
+        ]}>
         {icon && <Icon name={icon} size={16} color={color} />}
         <Text
           variant="label"

@@ -22,5 +22,6 @@ export default ({colors}) => ({
     borderColor: colors.accent,
     backgroundColor: colors.accentSurface,
   },
+  readOnlyPill: {borderColor: colors.border, backgroundColor: 'transparent'},
   label: {flexShrink: 1},
 });

@@ -1,8 +1,4 @@
-import {
-  BottomSheetBackdrop,
-  BottomSheetModal,
-  BottomSheetScrollView,
-} from '@gorhom/bottom-sheet';
+import {BottomSheetModal, BottomSheetScrollView} from '@gorhom/bottom-sheet';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {BackHandler, Platform, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -10,16 +6,11 @@ import {SIZES} from '../../../constants/theme';
 import {useStyles} from '../../../hooks/useStyles';
 import IconButton from '../IconButton';
 import Text from '../Text';
+import {Backdrop, Background, Handle} from './SheetChrome';
 import createStyles from './style';
 
 const MAX_HEIGHT_RATIO = 0.88;
 const EXPANDED_SNAP_POINTS = [`${100 * MAX_HEIGHT_RATIO}%`];
-
-function Backdrop(props) {
-  return (
-    <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />
-  );
-}
 
 /**
  * A bottom sheet. Its content renders outside the screen, so it cannot use the screen's navigation
@@ -80,6 +71,13 @@ export default function Sheet({
     return null;
   }
 
+  // A closing sheet must no longer hide the screen from a screen reader.
+  const dialogProps = {
+    role: 'dialog',
+    'aria-label': title,
+    'aria-modal': isVisible,
+    'aria-hidden': !isVisible,
+  };
   const header = (
     <View style={styles.header}>
       <Text
@@ -114,26 +112,18 @@ export default function Sheet({
       keyboardBlurBehavior="restore"
       topInset={insets.top}
       backdropComponent={Backdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      backgroundComponent={Background}
+      handleComponent={Handle}
       onDismiss={handleDismiss}>
       {hasOwnList ? (
-        <View
-          aria-modal
-          aria-hidden={!isVisible}
-          role="dialog"
-          aria-label={title}
-          style={[styles.content, styles.listContent]}>
+        <View {...dialogProps} style={[styles.content, styles.listContent]}>
           {header}
           {children}
         </View>
       ) : (
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View
-            aria-modal
-            aria-hidden={!isVisible}
-            role="dialog"
-            aria-label={title}
+            {...dialogProps}
             style={[
               styles.content,
               {paddingBottom: insets.bottom + SIZES.margin},

@@ -2,10 +2,19 @@ import {SIZES} from '../../../constants/theme';
 
 export default ({colors, isDark}) => ({
   background: {
-    borderRadius: 24,
+    pointerEvents: 'none',
+    borderTopLeftRadius: 24,
+    borderTopRightRadius: 24,
     backgroundColor: isDark ? colors.sharpRow : colors.background,
   },
-  handle: {width: 40, backgroundColor: colors.track},
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: 10,
+    borderRadius: 2,
+    backgroundColor: colors.track,
+  },
   content: {paddingHorizontal: SIZES.margin, gap: SIZES.gap},
   listContent: {flex: 1},
   header: {

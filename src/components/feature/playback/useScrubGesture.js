@@ -1,6 +1,8 @@
 import {Gesture} from 'react-native-gesture-handler';
 import {clamp} from '../../../domain/math/clamp';
 
+const DRAG_SLOP = 6;
+
 /**
  * A tap or a horizontal drag along a track of `width`. Handlers receive the position as a fraction.
  * @param {object} options
@@ -23,7 +25,8 @@ export function useScrubGesture({
     .runOnJS(true)
     .enabled(isEnabled)
     // A vertical drag belongs to the list around the track.
-    .activeOffsetX([-2, 2])
+    .activeOffsetX([-DRAG_SLOP, DRAG_SLOP])
+    .failOffsetY([-2 * DRAG_SLOP, 2 * DRAG_SLOP])
     .onStart(({x, translationX}) => onStart?.(getFraction(x - translationX)))
     .onUpdate(({x}) => onMove(getFraction(x)))
     .onEnd(({x}) => onEnd?.(getFraction(x)));

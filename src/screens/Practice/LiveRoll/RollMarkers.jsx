@@ -5,6 +5,7 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import Icon from '../../../components/common/Icon';
+import Notice from '../../../components/common/Notice';
 import Text from '../../../components/common/Text';
 import {getPitchY} from '../../../components/feature/pianoRoll/rollGeometry';
 import {findOffScreenDirection} from '../../../domain/pianoRoll/pitchViewport';
@@ -86,5 +87,21 @@ export function LeadInCountdown({monitor}) {
         Get ready
       </Text>
     </View>
+  );
+}
+
+/** Recording continues past the last note, so this says how to end it. */
+export function MelodyEndNotice({monitor}) {
+  const hasEnded = useObservable(
+    monitor.readout,
+    ({timeMs}) => timeMs >= monitor.source.timeline?.endMs,
+  );
+  return (
+    hasEnded && (
+      <Notice
+        icon="flag-checkered"
+        message="That was the last note. Tap Stop for your score."
+      />
+    )
   );
 }

@@ -13,7 +13,12 @@ import {useLayoutSize} from '../../../hooks/useLayoutSize';
 import {useObservable} from '../../../hooks/useObservable';
 import {useStyles} from '../../../hooks/useStyles';
 import OctaveOffer from './OctaveOffer';
-import {LeadInCountdown, OffScreenPointer, VoiceMarker} from './RollMarkers';
+import {
+  LeadInCountdown,
+  MelodyEndNotice,
+  OffScreenPointer,
+  VoiceMarker,
+} from './RollMarkers';
 import createStyles, {WAVEFORM_HEIGHT} from './style';
 
 // A melody needs room ahead of the playhead; a free curve has only a past.
@@ -109,6 +114,9 @@ export default function LiveRoll({layer, options, audio}) {
         )}
         <View style={styles.notices}>
           <CaptureStoppedNotice audio={audio.capture} />
+          {audio.status === 'recording' && (
+            <MelodyEndNotice monitor={monitor} />
+          )}
           {layer && audio.status === 'idle' && (
             <OctaveOffer layerId={layer.id} options={options} />
           )}

@@ -1,16 +1,26 @@
 import {View} from 'react-native';
 import Text from '../../../components/common/Text';
+import {formatSyllable} from '../../../domain/layers/lyrics';
 import {findNoteIndexFrom} from '../../../domain/layers/noteQueries';
-import {
-  formatSyllable,
-  splitPhrases,
-} from '../../../domain/layers/splitPhrases';
+import {splitPhrases} from '../../../domain/layers/splitPhrases';
+import {clamp} from '../../../domain/math/clamp';
 import {findFirstIndex} from '../../../domain/math/findFirstIndex';
+import {useLayoutSize} from '../../../hooks/useLayoutSize';
 import {useObservable} from '../../../hooks/useObservable';
 import styles from './style';
 
 // The next phrase appears during the end of this one, so that its first word can be read in time.
 const READ_AHEAD_MS = 350;
+const FONT_SIZE_RANGE = {min: 12, max: 20};
+// Slightly more than the heading font's mean, in em.
+const CHARACTER_WIDTH = 0.55;
+
+/** Estimates the font size at which `syllables` fill one line of `width`. */
+function fitFontSize(syllables, width) {
+  const textWidth = CHARACTER_WIDTH * Math.max(1, syllables.join('').length);
+  const {min, max} = FONT_SIZE_RANGE;
+  return clamp(Math.floor(width / textWidth), min, max);
+}
 
 function getSyllableColor(index, currentIndex) {
   if (index === currentIndex) {
@@ -44,28 +54,27 @@ export default function LyricsLine({notes, timeline, time, isRunning}) {
     findSyllableIndex(notes, Math.round(timeline.getLayerPositionMs(timeMs))),
   );
   const {startIndex, endIndex} = phrases[phraseIndex];
+  const syllables = notes
+    .slice(startIndex, endIndex)
+    .map(({lyric}) => (lyric ? formatSyllable(lyric) : ''));
+  const [{width}, handleLayout] = useLayoutSize();
+  const textProps = {
+    variant: 'heading',
+    allowFontScaling: false,
+    style: {fontSize: fitFontSize(syllables, width)},
+  };
 
   return (
-    <View style={styles.line}>
-      <Text
-        variant="heading"
-        isCentered
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.1}
-        style={styles.text}>
-        {notes.slice(startIndex, endIndex).map(
-          ({lyric}, offset) =>
-            lyric && (
-              <Text
-                key={offset}
-                variant="heading"
-                color={getSyllableColor(startIndex + offset, currentIndex)}
-                maxFontSizeMultiplier={1.1}
-                style={styles.text}>
-                {formatSyllable(lyric)}
-              </Text>
-            ),
-        )}
+    <View onLayout={handleLayout} style={styles.line}>
+      <Text {...textProps} isCentered numberOfLines={1} adjustsFontSizeToFit>
+        {syllables.map((syllable, offset) => (
+          <Text
+            key={offset}
+            {...textProps}
+            color={getSyllableColor(startIndex + offset, currentIndex)}>
+            {syllable}
+          </Text>
+        ))}
       </Text>
     </View>
   );

@@ -1,7 +1,6 @@
 import {StyleSheet} from 'react-native';
 
 export default StyleSheet.create({
-  // Two lines are reserved, so that a long phrase does not resize the piano roll.
-  line: {height: 48, justifyContent: 'center', marginTop: 4, marginBottom: -12},
-  text: {fontSize: 18, lineHeight: 21},
+  // The height is fixed, so that a change of font size does not resize the piano roll.
+  line: {height: 28, justifyContent: 'center', marginTop: 8, marginBottom: -8},
 });

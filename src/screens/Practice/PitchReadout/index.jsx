@@ -66,13 +66,16 @@ function Needle({cents, isInTune}) {
   );
 }
 
-/** The sung note and its deviation, as a figure, a needle and words. */
-export default function PitchReadout({monitor, isMuted}) {
+/**
+ * The sung note and its deviation, as a figure, a needle and words.
+ * @param {{mutedText: string | null}} props `mutedText` says why the microphone is closed.
+ */
+export default function PitchReadout({monitor, mutedText}) {
   const styles = useStyles(createStyles);
   const reading = useObservable(monitor.readout, selectReading);
   const isTooQuiet = useObservable(monitor.readout, selectIsTooQuiet);
   const listeningText = isTooQuiet ? 'Move closer' : 'Sing a note';
-  const idleText = isMuted ? 'Playing' : listeningText;
+  const idleText = mutedText ?? listeningText;
   const label = reading
     ? `${formatNoteName(reading.midi)}, ${reading.cents >= 0 ? '+' : ''}${reading.cents} cents`
     : idleText;
