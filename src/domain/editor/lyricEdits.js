@@ -2,7 +2,7 @@ const SYLLABLE_PATTERN = /[^\s-]+-?/g;
 const MELISMA_MARK = '_';
 
 /** Splits at white space and after hyphens. An underscore gives null, a note without a lyric. */
-export function splitSyllables(text) {
+function splitSyllables(text) {
   return (text.match(SYLLABLE_PATTERN) ?? []).map(syllable =>
     syllable === MELISMA_MARK ? null : syllable,
   );

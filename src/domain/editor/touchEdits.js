@@ -37,7 +37,7 @@ function findSoundingIndex(notes, timeMs) {
 }
 
 /** Returns the index of the touched note, or null. A narrow note is as wide as a fingertip. */
-export function findTouchedIndex(notes, point) {
+function findTouchedIndex(notes, point) {
   const nextIndex = findNoteIndexFrom(notes, point.timeMs);
   const touchedIndex = [nextIndex, nextIndex - 1, nextIndex + 1].find(index => {
     const note = notes[index];

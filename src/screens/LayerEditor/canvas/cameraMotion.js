@@ -11,7 +11,7 @@ import {PLOT_LEFT, RULER_HEIGHT} from './canvasGeometry';
 
 const FINGER_RADIUS = 16;
 
-export function getMaxScrollBeat(camera) {
+function getMaxScrollBeat(camera) {
   'worklet';
   const visibleBeats = camera.plotWidth / camera.beatWidth.get();
   return Math.max(0, camera.scrollableBeats - visibleBeats);
