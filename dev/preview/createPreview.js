@@ -59,6 +59,9 @@ export async function createPreview(parameters) {
   connectSystemPrompts(services);
   if (parameters.has('sampleData')) {
     await seedSampleData(services, parameters.get('sampleData'));
+    // A reload must not seed again over what has been recorded since.
+    parameters.delete('sampleData');
+    window.top.history.replaceState(null, '', `?${parameters}`);
   }
 
   const applyOption = {
