@@ -9,7 +9,7 @@ import createStyles from './BeatDots.style';
 const MAX_COLUMN_COUNT = 7;
 const MAX_LARGE_DOT_COUNT = 5;
 
-/** The beats of a bar, in rows of equal length. */
+/** The beats of a bar, in as few rows as fit. */
 export default function BeatDots({accents, subdivision, heardClick}) {
   const styles = useStyles(createStyles);
   const dispatch = useDispatch();

@@ -8,13 +8,14 @@ import TempoDial from './TempoDial';
 import createStyles from './TempoDial.style';
 
 const MAX_DIAL_SIZE = 300;
+const BUTTON_GAP = 6;
 
 /** The dial between its ±1 buttons, as large as the remaining space allows. */
 export default function TempoControl({bpm, den, onChange}) {
   const styles = useStyles(createStyles);
   const [{width, height}, handleLayout] = useLayoutSize();
   const dialSize = Math.min(
-    width - 2 * SIZES.touchTarget,
+    width - 2 * (SIZES.touchTarget + BUTTON_GAP),
     height,
     MAX_DIAL_SIZE,
   );

@@ -1,13 +1,14 @@
+import {useState} from 'react';
 import {View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Svg, {Circle, Path} from 'react-native-svg';
 import Text from '../../components/common/Text';
 import {useTheme} from '../../context/ThemeContext';
 import {clamp} from '../../domain/math/clamp';
+import {createDialDrag} from '../../domain/metronome/createDialDrag';
 import {
   convertBpmToDegrees,
-  convertPointToBpm,
-  getDraggedBpm,
+  FACE_RADIUS_RATIO,
 } from '../../domain/metronome/dialGeometry';
 import {BPM_RANGE} from '../../domain/metronome/metronomeSetup';
 import {
@@ -21,7 +22,7 @@ const TICK_STEP_BPM = 5;
 // Radii in the drawing's coordinates, where the dial's radius is 100.
 const TICK_INNER_RADIUS = 81;
 const TICK_OUTER_RADIUS = 93;
-const FACE_RADIUS = 71;
+const FACE_RADIUS = 100 * FACE_RADIUS_RATIO;
 const ACTION_STEPS_BPM = {increment: 1, decrement: -1};
 const ACCESSIBILITY_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
@@ -56,26 +57,26 @@ function DialFace({size, lastTickBpm}) {
 
 export default function TempoDial({size, bpm, den, onChange}) {
   const styles = useStyles(createStyles);
+  const [{startDrag, updateDrag}] = useState(createDialDrag);
   const beatUnitName = getBeatUnitName(den);
   const fontSize = Math.round(size * 0.27);
 
   function changeTempo(nextBpm) {
-    if (nextBpm !== bpm) {
+    if (nextBpm !== null && nextBpm !== bpm) {
       onChange(clamp(nextBpm, BPM_RANGE.min, BPM_RANGE.max));
     }
   }
 
-  const getDialPoint = ({x, y}) => ({x: x - size / 2, y: y - size / 2});
-  const handleDragStart = event =>
-    changeTempo(convertPointToBpm(getDialPoint(event)));
-  const handleDrag = event =>
-    changeTempo(getDraggedBpm(getDialPoint(event), bpm));
+  const getDialPoint = ({x, y}) => ({
+    x: (2 * x) / size - 1,
+    y: (2 * y) / size - 1,
+  });
   const drag = Gesture.Pan()
     .withTestId('tempoDial')
     .runOnJS(true)
     .minDistance(0)
-    .onStart(handleDragStart)
-    .onUpdate(handleDrag);
+    .onStart(event => changeTempo(startDrag(getDialPoint(event))))
+    .onUpdate(event => changeTempo(updateDrag(getDialPoint(event))));
 
   return (
     <View style={[styles.dial, {width: size, height: size}]}>

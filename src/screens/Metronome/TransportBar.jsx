@@ -9,7 +9,7 @@ import styles from './Metronome.style';
 
 const STOP_MESSAGES = {
   interruption: 'Stopped for a call or another app.',
-  routeChange: 'Stopped because your headphones or speaker changed.',
+  routeChange: 'Your headphones or speaker changed.',
   failure: 'The sound could not start. Another app may be using it.',
 };
 
