@@ -1,16 +1,5 @@
-const {
-  expect,
-  launchApp,
-  pressControl,
-  setPreviewOption,
-  test,
-} = require('./support/app');
-
-async function openTuner(page, toneHz) {
-  await launchApp(page, {input: 'tone', toneHz});
-  await pressControl(page, 'Tools', 'tab');
-  await pressControl(page, /^Tuner/);
-}
+const {expect, pressControl, setPreviewOption, test} = require('./support/app');
+const {openTool, pressRepeatedly} = require('./support/tools');
 
 /** Returns the needle's position on the scale, which has 1.2 degrees per cent. */
 function readNeedleCents(page) {
@@ -25,11 +14,9 @@ function readNeedleCents(page) {
 test('acceptance check 2: with A4 at 432, 440 Hz reads +32 cents', async ({
   page,
 }) => {
-  await openTuner(page, 440);
+  await openTool(page, 'Tuner', {input: 'tone', toneHz: 440});
 
-  for (let a4Hz = 440; a4Hz > 432; a4Hz--) {
-    await pressControl(page, 'Decrease A4 reference');
-  }
+  await pressRepeatedly(page, 'Decrease A4 reference', 8);
 
   await expect(page.getByText('+32¢ · Tune down')).toBeVisible();
   await expect.poll(() => readNeedleCents(page)).toBe(32);
@@ -39,7 +26,7 @@ test('a slack guitar string pins the needle and is then brought into tune', asyn
   page,
 }) => {
   // 150 cents below A2.
-  await openTuner(page, 100.87);
+  await openTool(page, 'Tuner', {input: 'tone', toneHz: 100.87});
   await pressControl(page, /^Instrument/);
   await pressControl(page, 'Guitar, Standard', 'radio');
   await expect(page.getByText('−150¢ · Tune up')).toBeVisible();

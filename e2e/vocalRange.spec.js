@@ -1,17 +1,10 @@
-const {
-  expect,
-  launchApp,
-  pressControl,
-  setPreviewOption,
-  test,
-} = require('./support/app');
+const {expect, pressControl, setPreviewOption, test} = require('./support/app');
+const {openVocalRange} = require('./support/tools');
 
 test('the range test measures two held notes and shows them in Profile', async ({
   page,
 }) => {
-  await launchApp(page, {input: 'tone', toneHz: 110});
-  await pressControl(page, 'Profile', 'tab');
-  await pressControl(page, /^Vocal range/);
+  await openVocalRange(page, {input: 'tone', toneHz: 110});
   await pressControl(page, 'Start the test');
 
   await pressControl(page, 'Use A2');
