@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import Icon from '../../components/common/Icon';
 import ProgressRing from '../../components/common/ProgressRing';
 import Text from '../../components/common/Text';
@@ -6,13 +6,25 @@ import {
   COUNT_IN_CLICK_COUNT,
   MEASURED_CLICK_COUNT,
 } from '../../domain/latency/calibrationClicks';
+import {clamp} from '../../domain/math/clamp';
 import {useStyles} from '../../hooks/useStyles';
 import {describeCalibration} from './describeCalibration';
 import createStyles from './LatencyCalibration.style';
 
+const RING_SIZE = {min: 104, max: 200};
+// The height of everything else on the screen.
+const RESERVED_HEIGHT = 560;
+
 /** The clap test's instructions, progress and result. */
 export default function ClapTest({isRunning, progress, result}) {
   const styles = useStyles(createStyles);
+  const {height} = useWindowDimensions();
+  const ringSize = clamp(
+    height - RESERVED_HEIGHT,
+    RING_SIZE.min,
+    RING_SIZE.max,
+  );
+  const fontSize = Math.round(0.4 * ringSize);
   const {playedClickCount, clapFlags} = progress;
   const measuredCount = Math.max(0, playedClickCount - COUNT_IN_CLICK_COUNT);
   const clapCount = clapFlags.filter(Boolean).length;
@@ -25,14 +37,19 @@ export default function ClapTest({isRunning, progress, result}) {
   return (
     <View style={styles.test}>
       <ProgressRing
-        size={112}
+        size={ringSize}
         strokeWidth={8}
         color={color}
         fraction={measuredCount / MEASURED_CLICK_COUNT}>
         {icon ? (
-          <Icon name={icon} size={48} color={color} />
+          <Icon name={icon} size={fontSize} color={color} />
         ) : (
-          <Text variant="title" color={color} isTabular>
+          <Text
+            variant="title"
+            color={color}
+            isTabular
+            allowFontScaling={false}
+            style={{fontSize, lineHeight: 1.2 * fontSize}}>
             {figure}
           </Text>
         )}

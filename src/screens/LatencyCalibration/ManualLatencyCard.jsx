@@ -55,7 +55,7 @@ export default function ManualLatencyCard({
       {isDefault ? (
         <View style={styles.defaultNote}>
           <Text variant="detail" color="mutedText" isCentered>
-            This is the usual delay for this kind of phone.
+            Typical for this kind of phone
           </Text>
         </View>
       ) : (

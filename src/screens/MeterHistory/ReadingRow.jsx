@@ -17,7 +17,7 @@ function describeReading({durationMs, minDb, maxDb, isClipped, isCalibrated}) {
   return [
     `${formatDuration(durationMs)} long`,
     `${Math.round(minDb)}–${Math.round(maxDb)} dB`,
-    isClipped && 'too loud',
+    isClipped && 'too loud to measure',
     !isCalibrated && 'not calibrated',
   ]
     .filter(Boolean)

@@ -48,6 +48,11 @@ function CalibrationForm({levels, onClose}) {
     onClose();
   }
 
+  function handleChangeText(text) {
+    setReferenceText(text);
+    setErrorCode(null);
+  }
+
   function matchReference() {
     const calibration = computeCalibration(referenceText, levels.get());
     setErrorCode(calibration.errorCode);
@@ -70,7 +75,7 @@ function CalibrationForm({levels, onClose}) {
         maxLength={5}
         value={referenceText}
         error={ERROR_MESSAGES[errorCode]}
-        onChangeText={setReferenceText}
+        onChangeText={handleChangeText}
         onSubmitEditing={matchReference}
       />
       <Button label="Match my meter" onPress={matchReference} />

@@ -10,6 +10,8 @@ import styles from './SoundMeter.style';
 import {useLiveLevel} from './useLiveLevel';
 
 const MIN_REGULAR_WINDOW_HEIGHT = 720;
+// The in-tune colour would suggest that a loud level is harmless.
+const MIN_LOUD_LEVEL_DB = 80;
 
 function LevelFigure({levels}) {
   const levelDb = useLiveLevel(levels, 'power');
@@ -42,9 +44,11 @@ function getStatus({isClipped, isMeterCalibrated, recentDb}) {
   if (!isMeterCalibrated) {
     return {text: 'Not calibrated', color: 'mutedText'};
   }
-  return recentDb === null
-    ? {text: 'Not listening', color: 'mutedText'}
-    : {text: describeLevel(recentDb), color: 'inTune'};
+  if (recentDb === null) {
+    return {text: 'Not listening', color: 'mutedText'};
+  }
+  const color = recentDb < MIN_LOUD_LEVEL_DB ? 'inTune' : 'accent';
+  return {text: describeLevel(recentDb), color};
 }
 
 function LevelStatus({levels}) {

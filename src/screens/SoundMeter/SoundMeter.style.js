@@ -17,6 +17,6 @@ export default StyleSheet.create({
   },
   status: {flexShrink: 1},
   recalibrateButton: {position: 'absolute', right: 0},
-  chartCard: {flexGrow: 1, gap: 2, paddingVertical: 10},
-  chart: {flexGrow: 1, minHeight: 64},
+  chartCard: {flexGrow: 1, gap: 4, paddingVertical: 10},
+  chart: {flexGrow: 1, minHeight: 62},
 });

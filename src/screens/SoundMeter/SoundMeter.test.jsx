@@ -59,6 +59,16 @@ test('calibration without a number shows an error', async () => {
   expect(screen.getByText('Type a level from 20 to 130.')).toBeOnTheScreen();
 });
 
+test('typing removes the calibration error', async () => {
+  await openMeter();
+  await pressControl('Calibrate');
+  await pressControl('Match my meter');
+
+  fireEvent.changeText(screen.getByLabelText('Your meter reads (dB)'), '6');
+
+  expect(screen.queryByText('Type a level from 20 to 130.')).toBeNull();
+});
+
 test("calibration can take the device's typical offset", async () => {
   await openMeter();
   await pressControl('Calibrate');
@@ -145,6 +155,17 @@ test('a failed save can be retried', async () => {
   await pressControl('Try again');
 
   expect(await loadStoredReadings(services)).toHaveLength(1);
+});
+
+test('a double tap on Stop starts no second reading', async () => {
+  await startReading(5000);
+  const button = screen.getByRole('button', {name: /^Stop and save/});
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await advanceTime(300);
+
+  expect(screen.queryByText(/^Stop/, {includeHiddenElements: true})).toBeNull();
 });
 
 test('Resume measures again after a call', async () => {

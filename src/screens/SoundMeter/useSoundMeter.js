@@ -3,6 +3,7 @@ import uuid from 'react-native-uuid';
 import {useDispatch, useStore} from 'react-redux';
 import {showToast} from '../../components/common/Toast/showToast';
 import {useAudio} from '../../hooks/useAudio';
+import {useExclusiveAction} from '../../hooks/useExclusiveAction';
 import {createObservable} from '../../services/async/createObservable';
 import {createLevelMonitor} from '../../services/meter/createLevelMonitor';
 import {startReading} from '../../services/meter/startReading';
@@ -34,7 +35,7 @@ export function useSoundMeter() {
     }
   }
 
-  function finishReading(reason) {
+  async function finishReading(reason) {
     if (activeReadingRef.current === null) {
       return;
     }
@@ -45,7 +46,7 @@ export function useSoundMeter() {
       summary.set(null);
       showToast('Not saved. A reading needs at least 5 seconds.');
     } else {
-      saveResult({...result, reason});
+      await saveResult({...result, reason});
     }
   }
 
@@ -60,6 +61,11 @@ export function useSoundMeter() {
       onLimit: () => finishReading('limit'),
     });
   }
+
+  // A double tap on Stop must not start a reading behind the result's sheet.
+  const [toggleReading] = useExclusiveAction(() =>
+    activeReadingRef.current ? finishReading('user') : beginReading(),
+  );
 
   const audio = useAudio({
     mode: 'measurement',
@@ -78,8 +84,7 @@ export function useSoundMeter() {
     isReading,
     /** @type {FinishedReading | null} */
     finishedReading,
-    toggleReading: () =>
-      activeReadingRef.current ? finishReading('user') : beginReading(),
+    toggleReading,
     retrySave: () => saveResult(finishedReading),
   };
 }

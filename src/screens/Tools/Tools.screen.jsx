@@ -2,6 +2,7 @@ import {useSelector} from 'react-redux';
 import Screen from '../../components/common/Screen';
 import TabHeader from '../../components/common/TabHeader';
 import {formatSetup} from '../../domain/metronome/metronomeText';
+import {useNow} from '../../hooks/useNow';
 import {useStyles} from '../../hooks/useStyles';
 import ROUTE_NAME from '../../navigator/config/routeName';
 import {selectLevelReadings} from '../../stores/slices/levelReadings';
@@ -19,6 +20,7 @@ import {formatLastReading, formatTunerSetup} from './toolSubtitles';
 
 export default function ToolsScreen({navigation}) {
   const styles = useStyles(createStyles);
+  const now = useNow();
   const {a4Hz} = useSelector(selectSettings);
   const tuningId = useSelector(selectTuningId);
   const metronomeSetup = useSelector(selectMetronomeSetup);
@@ -43,7 +45,7 @@ export default function ToolsScreen({navigation}) {
       </ToolCard>
       <ToolCard
         title="Sound Meter"
-        subtitle={formatLastReading(lastReading, new Date())}
+        subtitle={formatLastReading(lastReading, now)}
         onPress={() => navigation.navigate(ROUTE_NAME.SoundMeter)}>
         <MeterIllustration />
       </ToolCard>

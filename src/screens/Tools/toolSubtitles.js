@@ -4,8 +4,10 @@ import {getTuning} from '../../domain/tuner/tunings';
 
 /** Returns "Guitar · Standard · A4 440 Hz". */
 export function formatTunerSetup(tuningId, a4Hz) {
-  const {instrument, name} = getTuning(tuningId);
-  return `${instrument} · ${name} · A4 ${a4Hz} Hz`;
+  const {instrument, name, stringMidis} = getTuning(tuningId);
+  const tuningText =
+    stringMidis.length > 0 ? `${instrument} · ${name}` : instrument;
+  return `${tuningText} · A4\u00A0${a4Hz}\u00A0Hz`;
 }
 
 /** Returns "Last reading 58 dB, yesterday", or an invitation if `reading` is undefined. */

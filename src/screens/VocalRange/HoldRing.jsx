@@ -10,17 +10,13 @@ import styles from './VocalRange.style';
 const RING_SIZE = {min: 130, max: 220};
 // The height of everything else on the screen.
 const RESERVED_HEIGHT = 505;
-
-function getFeedback({note, isTooQuiet}, advice) {
-  if (note && note.heldFraction < 1) {
-    return 'Keep holding…';
-  }
-  return advice ?? (isTooQuiet ? 'Move closer and sing out' : 'Listening…');
-}
+const NOTE_SIZE_RATIO = 0.31;
 
 /** The note being sung, in a ring that fills while it is held. In silence it shows `heldMidi`. */
-export default function HoldRing({liveInput, heldMidi, isAccepted, advice}) {
+export default function HoldRing({liveInput, heldMidi, isAccepted}) {
   const {height} = useWindowDimensions();
+  const size = clamp(height - RESERVED_HEIGHT, RING_SIZE.min, RING_SIZE.max);
+  const fontSize = Math.round(NOTE_SIZE_RATIO * size);
   const input = useObservable(liveInput);
   const midi = input.note?.midi ?? heldMidi;
   const fraction = input.note?.heldFraction ?? (heldMidi === null ? 0 : 1);
@@ -29,23 +25,20 @@ export default function HoldRing({liveInput, heldMidi, isAccepted, advice}) {
     <View style={styles.ring}>
       <ProgressRing
         fraction={fraction}
-        size={clamp(height - RESERVED_HEIGHT, RING_SIZE.min, RING_SIZE.max)}
+        size={size}
         strokeWidth={10}
         color={fraction === 1 && isAccepted ? 'inTune' : 'accent'}>
         {midi === null ? (
-          <Icon name="microphone" size={48} color="mutedText" />
+          <Icon name="microphone" size={fontSize} color="mutedText" />
         ) : (
           <Text
             variant="title"
             allowFontScaling={false}
-            style={styles.largeNote}>
+            style={{fontSize, lineHeight: 1.2 * fontSize}}>
             {formatNoteName(midi)}
           </Text>
         )}
       </ProgressRing>
-      <Text aria-live="polite" variant="strong" isCentered>
-        {getFeedback(input, advice)}
-      </Text>
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import Button from '../../components/common/Button';
+import Notice from '../../components/common/Notice';
 import StatRow from '../../components/common/StatRow';
 import Text from '../../components/common/Text';
 import {formatNoteName, formatNoteRange} from '../../domain/pitch/noteNames';
@@ -36,13 +37,12 @@ export default function RangeResult({range, onDone, onRedo, onClear}) {
           stats={[
             {label: 'Lowest', value: formatNoteName(minMidi)},
             {label: 'Highest', value: formatNoteName(maxMidi)},
-            {label: 'Closest to', value: findNearestVoiceType(range)},
           ]}
         />
-        <Text variant="detail" color="mutedText" isCentered>
-          Songs and warm-ups now open in a key that suits this range, unless you
-          choose your own.
-        </Text>
+        <Notice
+          icon="account-music-outline"
+          message={`Closest voice type: ${findNearestVoiceType(range)}. Songs and warm-ups now open in a key that suits you.`}
+        />
       </View>
       <View style={styles.actions}>
         <Button label="Done" onPress={onDone} />

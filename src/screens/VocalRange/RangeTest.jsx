@@ -6,6 +6,7 @@ import CaptureStoppedNotice from '../../components/feature/microphone/CaptureSto
 import {formatNoteName} from '../../domain/pitch/noteNames';
 import {isValidVocalRange} from '../../domain/vocalRange/vocalRangeRules';
 import {useObservable} from '../../hooks/useObservable';
+import HoldFeedback from './HoldFeedback';
 import HoldRing from './HoldRing';
 import RangeKeyboard from './RangeKeyboard';
 import {useHeldNote} from './useHeldNote';
@@ -16,14 +17,13 @@ const STEPS = {
     stepNumber: 1,
     title: 'Sing your lowest note',
     instruction: 'Slide down on “ah” and hold the lowest note that feels easy.',
-    heldAdvice: 'Can you go lower? Hold another note.',
+    heldAdvice: 'Can you go lower? Try it.',
   },
   highest: {
     stepNumber: 2,
     title: 'Sing your highest note',
-    instruction:
-      'Slide up on “ah” and hold the highest note you reach without strain.',
-    heldAdvice: 'Can you go higher? Hold another note.',
+    instruction: 'Slide up on “ah” and hold the highest note that feels easy.',
+    heldAdvice: 'Can you go higher? Try it.',
   },
 };
 
@@ -68,7 +68,11 @@ export default function RangeTest({onFinish, onCancel}) {
         <Text variant="label" color="accent" isCentered>
           Step {step.stepNumber} of 2
         </Text>
-        <Text role="heading" variant="figure" isCentered>
+        <Text
+          role="heading"
+          variant="figure"
+          isCentered
+          maxFontSizeMultiplier={1.1}>
           {step.title}
         </Text>
         <Text color="mutedText" isCentered>
@@ -76,11 +80,14 @@ export default function RangeTest({onFinish, onCancel}) {
         </Text>
       </View>
       <View style={styles.center}>
+        <HoldRing
+          liveInput={liveInput}
+          heldMidi={heldMidi}
+          isAccepted={isAccepted}
+        />
         {audio.stopReason === null ? (
-          <HoldRing
+          <HoldFeedback
             liveInput={liveInput}
-            heldMidi={heldMidi}
-            isAccepted={isAccepted}
             advice={getAdvice({step, heldMidi, lowestMidi, isAccepted})}
           />
         ) : (
