@@ -9,7 +9,6 @@ import {
 import {useConfirm} from '../../context/ConfirmContext';
 import {useServices} from '../../context/ServicesContext';
 import {useExclusiveAction} from '../../hooks/useExclusiveAction';
-import {useOpenPractice} from '../../hooks/useOpenPractice';
 import {usePremiumGate} from '../../hooks/usePremiumGate';
 import {useShowImportedLayer} from '../../hooks/useShowImportedLayer';
 import ROUTE_NAME from '../../navigator/config/routeName';
@@ -43,7 +42,6 @@ export function useFileImport() {
   const navigation = useNavigation();
   const {files, picker} = useServices();
   const confirm = useConfirm();
-  const openPractice = useOpenPractice();
   const showImportedLayer = useShowImportedLayer();
   const {runPremiumAction} = usePremiumGate();
 
@@ -55,27 +53,6 @@ export function useFileImport() {
     });
   }
 
-  async function offerExistingLayer({id, title}) {
-    const isConfirmed = await confirm({
-      title: 'Already in your Library',
-      message: `You already have “${title}”, so nothing was added.`,
-      confirmLabel: 'Practise it',
-      cancelLabel: 'Not now',
-    });
-    if (isConfirmed) {
-      openPractice(id);
-    }
-  }
-
-  async function addLayer(bytes) {
-    const {summary, isNew} = await dispatch(importLayerFile(bytes));
-    if (isNew) {
-      showImportedLayer(summary);
-    } else {
-      offerExistingLayer(summary);
-    }
-  }
-
   async function processFile(incomingFile) {
     const {kind, bytes, path} = await receiveFile(
       files,
@@ -83,7 +60,7 @@ export function useFileImport() {
       uuid.v4(),
     );
     if (kind === 'layer') {
-      await addLayer(bytes);
+      showImportedLayer(await dispatch(importLayerFile(bytes)));
       return;
     }
     navigation.dispatch(

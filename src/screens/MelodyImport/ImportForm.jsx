@@ -6,7 +6,7 @@ import {findLayerViolation} from '../../domain/layers/layerRules';
 import {fitTrack} from '../../domain/melodyImport/fitting/fitTrack';
 import {VIOLATION_MESSAGES} from '../LayerEditor/editorText';
 import AdjustmentList from './AdjustmentList';
-import {describeAdjustments, getTrackName} from './melodyImportText';
+import {describeAdjustments, listTrackNames} from './melodyImportText';
 import TrackPicker from './TrackPicker';
 import TrackPreview from './TrackPreview';
 import {useImportAction} from './useImportAction';
@@ -53,9 +53,7 @@ export default function ImportForm({header, file, defaultTitle}) {
       <TrackPreview
         key={trackIndex}
         name={
-          hasSeveralTracks
-            ? getTrackName(file.tracks[trackIndex], trackIndex)
-            : 'Melody'
+          hasSeveralTracks ? listTrackNames(file.tracks)[trackIndex] : 'Melody'
         }
         notes={draft.notes}
       />

@@ -9,7 +9,7 @@ export default ({colors}) => ({
   trackListContent: {paddingHorizontal: SIZES.margin, gap: 8},
   trackCard: {
     minWidth: 132,
-    maxWidth: 220,
+    maxWidth: 176,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,

@@ -1,6 +1,10 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {createFakeServices} from '../../../dev/createFakeServices';
 import {createFakeBilling} from '../../../dev/fakeBilling';
+import {
+  openBlankEditor,
+  queryNoteGrid,
+} from '../../../dev/testing/editorDriver';
 import {
   createMidiFile,
   createNameEvent,
@@ -67,6 +71,30 @@ test('Import saves the chosen track under the edited title', async () => {
   expect(screen.getByText('Added “Bass line”')).toBeOnTheScreen();
   expect(screen.getByText(/0:01 · A2–C3/)).toBeOnTheScreen();
   expect(screen.queryByText('Import melody')).toBeNull();
+});
+
+test('importing the same track again offers the existing layer', async () => {
+  const {picker} = await openMelodyFile(CHOIR_FILE);
+  await pressControl('Import');
+  picker.nextFile = {name: 'Evening_Song.mid', bytes: CHOIR_FILE};
+  await pressControl('Import file');
+
+  await pressControl('Import');
+
+  expect(screen.getByText('Already in your Library')).toBeOnTheScreen();
+});
+
+test('a file opened over the editor returns to its unsaved changes', async () => {
+  const {picker} = await openBlankEditor({services: createServices()});
+  await pressControl('Add note');
+  act(() => picker.openFile({name: 'Choir.mid', bytes: CHOIR_FILE}));
+  await advanceTime(0);
+  await advanceTime(300);
+
+  await pressControl('Import');
+
+  expect(screen.getByText('Added “Choir”')).toBeOnTheScreen();
+  expect(queryNoteGrid()).toHaveAccessibilityValue({text: /^Note 1 of 1/});
 });
 
 test('a blank title is explained and blocks Import', async () => {

@@ -5,11 +5,10 @@ import Text from '../../components/common/Text';
 import {formatCount} from '../../domain/format/formatText';
 import {useStyles} from '../../hooks/useStyles';
 import createStyles from './MelodyImport.style';
-import {getTrackName} from './melodyImportText';
+import {listTrackNames} from './melodyImportText';
 
-function TrackCard({track, index, isSuggested, isSelected, onPress}) {
+function TrackCard({track, name, isSuggested, isSelected, onPress}) {
   const styles = useStyles(createStyles);
-  const name = getTrackName(track, index);
   const detail = isSuggested
     ? 'Likely melody'
     : formatCount(track.notes.length, 'note');
@@ -42,6 +41,7 @@ function TrackCard({track, index, isSuggested, isSelected, onPress}) {
 export default function TrackPicker({file, selectedIndex, onSelect}) {
   const styles = useStyles(createStyles);
   const {tracks, suggestedTrackIndex} = file;
+  const names = listTrackNames(tracks);
   const otherIndices = tracks
     .map((_, index) => index)
     .filter(index => index !== suggestedTrackIndex);
@@ -65,7 +65,7 @@ export default function TrackPicker({file, selectedIndex, onSelect}) {
         renderItem={({item: index}) => (
           <TrackCard
             track={tracks[index]}
-            index={index}
+            name={names[index]}
             isSuggested={index === suggestedTrackIndex}
             isSelected={index === selectedIndex}
             onPress={() => onSelect(index)}

@@ -49,13 +49,25 @@ const ERROR_TEXTS = {
 export const getErrorText = error =>
   ERROR_TEXTS[error.code] ?? ERROR_TEXTS.fileDamaged;
 
-export const getTrackName = (track, index) =>
-  track.name || `Track ${index + 1}`;
+/** Returns a name for each track, with a number where it is missing or repeated. */
+export function listTrackNames(tracks) {
+  const countsByName = new Map();
+  return tracks.map((track, index) => {
+    const name = track.name || `Track ${index + 1}`;
+    const count = (countsByName.get(name) ?? 0) + 1;
+    countsByName.set(name, count);
+    return count === 1 ? name : `${name} (${count})`;
+  });
+}
 
 /** Returns the title for a file that has none: its name without the extension. */
 export function getDefaultTitle(fileName) {
-  const stem = (fileName ?? '').replace(/\.\w+$/, '').replace(/_/g, ' ');
-  return normalizeText(stem) || 'Imported melody';
+  const stem = (fileName ?? '').replace(/\.\w+$/, '');
+  const isSlug = !stem.includes(' ') && stem === stem.toLowerCase();
+  const title = normalizeText(stem.replace(isSlug ? /[_-]/g : /_/g, ' '));
+  return (
+    title.replace(/^./u, letter => letter.toUpperCase()) || 'Imported melody'
+  );
 }
 
 export function getCutDialog(excessNoteCount) {

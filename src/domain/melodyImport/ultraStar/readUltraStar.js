@@ -4,6 +4,7 @@ import {createDamagedFileError} from '../importErrors';
 import {joinSyllables} from '../joinSyllables';
 import {reduceToMonophonic} from '../reduceToMonophonic';
 import {collectSong} from './collectSong';
+import {mergeSpokenSyllables} from './mergeSpokenSyllables';
 import {parseDecimal} from './parseUltraStarLine';
 
 const MIDI_OF_PITCH_ZERO = 60;
@@ -48,7 +49,10 @@ function listVoices({headers, voices}) {
 }
 
 function buildNotes(noteLines, convertToMs) {
-  const lyrics = joinSyllables(delimitWords(noteLines).map(line => line.text));
+  const lyrics = mergeSpokenSyllables(
+    joinSyllables(delimitWords(noteLines).map(line => line.text)),
+    noteLines,
+  );
   const notes = noteLines.map(({beat, beatCount, pitch}, index) => ({
     startMs: convertToMs(beat),
     endMs: convertToMs(beat + beatCount),

@@ -93,6 +93,17 @@ describe('lyrics', () => {
     expect(parseLyrics(createSong(texts))).toEqual(['a-', null, 'way', 'home']);
   });
 
+  test.each([
+    ['first', 'F:::', ['Remem-', 'ber', 'me']],
+    ['middle', ':F::', ['Remem-', 'ber', 'me']],
+    ['last', '::F:', ['Re-', 'member', 'me']],
+  ])('a word keeps its spoken %s syllable', (_, noteTypes, expectedLyrics) => {
+    const lines = ['Re', 'mem', 'ber', ' me'].map(
+      (text, beat) => `${noteTypes[beat]} ${beat} 1 0 ${text}`,
+    );
+    expect(parseLyrics(createUltraStarFile(lines))).toEqual(expectedLyrics);
+  });
+
   test('a line break ends a word', () => {
     const lines = [': 0 1 0 far', ': 1 1 0  off', '- 2', ': 3 1 0 now'];
     expect(parseLyrics(createUltraStarFile(lines))).toEqual([

@@ -49,18 +49,26 @@ const findEqualLayer = content => async (dispatch, getState) => {
 };
 
 /**
- * Adds the layer in a layer file to the Library, unless an equal one is already there. Resolves
- * with `{summary, isNew}`. Rejects as `decodeLayerFile` and `saveLayer` do.
- * @param {Uint8Array} bytes
+ * @typedef {object} ImportResult
+ * @property {import('../../../domain/layers/summarizeLayer').LayerSummary} summary
+ * @property {boolean} isNew False if an equal layer was already in the Library.
  */
+
+/**
+ * Adds a layer unless an equal one exists. Resolves with an ImportResult, and rejects as `saveLayer` does.
+ * @param {import('../../../domain/layerFile/layerPayload').LayerContent} content
+ */
+export const importLayer = content => async dispatch => {
+  const existingSummary = await dispatch(findEqualLayer(content));
+  if (existingSummary) {
+    return {summary: existingSummary, isNew: false};
+  }
+  const summary = await dispatch(saveLayer({...content, origin: 'imported'}));
+  return {summary, isNew: true};
+};
+
+/** Like `importLayer`, for the bytes of a layer file. Also rejects as `decodeLayerFile` does. */
 export const importLayerFile =
   bytes =>
-  async (dispatch, getState, {services}) => {
-    const content = await decodeLayerFile(services.crypto, bytes);
-    const existingSummary = await dispatch(findEqualLayer(content));
-    if (existingSummary) {
-      return {summary: existingSummary, isNew: false};
-    }
-    const summary = await dispatch(saveLayer({...content, origin: 'imported'}));
-    return {summary, isNew: true};
-  };
+  async (dispatch, getState, {services}) =>
+    dispatch(importLayer(await decodeLayerFile(services.crypto, bytes)));
