@@ -37,6 +37,10 @@ function listStats(session, missedOnsetCount) {
     meanOnsetMs === null
       ? {value: '–'}
       : {value: Math.round(meanOnsetMs), unit: 'ms'};
+  const notesHit =
+    session.noteCount === 0
+      ? {value: '–'}
+      : {value: session.hitNoteCount, unit: `of ${session.noteCount}`};
   return [
     {label: 'Vibrato', ...vibrato},
     {
@@ -44,11 +48,7 @@ function listStats(session, missedOnsetCount) {
       ...onset,
       detail: missedOnsetCount > 0 ? `${missedOnsetCount} missed` : null,
     },
-    {
-      label: 'Notes hit',
-      value: session.hitNoteCount,
-      unit: `of ${session.noteCount}`,
-    },
+    {label: 'Notes hit', ...notesHit},
   ];
 }
 

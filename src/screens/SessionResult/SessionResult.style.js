@@ -51,5 +51,5 @@ export default ({colors}) => ({
   hitBar: {backgroundColor: colors.inTune},
 
   actions: {flexDirection: 'row', gap: 10},
-  action: {flex: 1, paddingHorizontal: 8},
+  action: {flexGrow: 1, flexShrink: 1, paddingHorizontal: 8},
 });

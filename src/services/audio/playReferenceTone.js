@@ -1,4 +1,5 @@
 import {createSourcePool} from './createSourcePool';
+import {scheduleOscillator} from './scheduleOscillator';
 
 export const REFERENCE_TONE_DURATION_MS = 2000;
 
@@ -19,18 +20,14 @@ export function playReferenceTone(context, hz) {
   const startS = context.currentTime + START_DELAY_S;
   const endS = startS + REFERENCE_TONE_DURATION_MS / 1000;
 
-  const envelope = context.createGain();
-  envelope.gain.value = 0;
-  envelope.gain.setValueAtTime(0, startS);
-  envelope.gain.linearRampToValueAtTime(PEAK_GAIN, startS + ATTACK_S);
-  envelope.gain.exponentialRampToValueAtTime(DECAYED_GAIN, endS - RELEASE_S);
-  envelope.gain.linearRampToValueAtTime(0, endS);
-  envelope.connect(pool.output);
-
-  const oscillator = context.createOscillator();
-  oscillator.type = 'sine';
-  oscillator.frequency.value = hz;
-  oscillator.connect(envelope);
-  pool.play(oscillator, startS, endS);
+  const gain = scheduleOscillator(context, pool, {
+    type: 'sine',
+    hz,
+    startS,
+    endS,
+  });
+  gain.linearRampToValueAtTime(PEAK_GAIN, startS + ATTACK_S);
+  gain.exponentialRampToValueAtTime(DECAYED_GAIN, endS - RELEASE_S);
+  gain.linearRampToValueAtTime(0, endS);
   return pool.stopAll;
 }

@@ -1,4 +1,4 @@
-import {ScrollView, View} from 'react-native';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
 import Modal from 'react-native-modal';
 import {useTheme} from '../../../context/ThemeContext';
 import {useStyles} from '../../../hooks/useStyles';
@@ -21,6 +21,7 @@ export default function ConfirmDialog({
 }) {
   const {colors} = useTheme();
   const styles = useStyles(createStyles);
+  const {width, height} = useWindowDimensions();
   const handleCancel = () => onAnswer(false);
 
   return (
@@ -36,6 +37,8 @@ export default function ConfirmDialog({
       backdropColor={colors.backdrop}
       backdropOpacity={0.6}
       statusBarTranslucent
+      deviceWidth={width}
+      deviceHeight={height}
       onModalHide={onHidden}
       onBackdropPress={handleCancel}
       onBackButtonPress={handleCancel}>

@@ -19,7 +19,7 @@ const CHARACTER_WIDTH = 0.55;
 function fitFontSize(syllables, width) {
   const textWidth = CHARACTER_WIDTH * Math.max(1, syllables.join('').length);
   const {min, max} = FONT_SIZE_RANGE;
-  return clamp(Math.floor(width / textWidth), min, max);
+  return clamp(width / textWidth, min, max);
 }
 
 function getSyllableColor(index, currentIndex) {
