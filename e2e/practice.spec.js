@@ -68,7 +68,9 @@ test('a session is recovered when the app is closed while recording', async ({
 }) => {
   await launchApp(page, {input: 'tone'});
   await pressControl(page, 'Record');
-  await expect(page.getByText(/^0:0[5-9]$/)).toBeVisible();
+  await expect(page.getByTestId('elapsed-time')).toHaveText(
+    /^0:(0[5-9]|[1-5])/,
+  );
 
   await launchApp(page);
   await pressControl(page, 'History');

@@ -9,6 +9,27 @@ const {captureState} = require('./support/captureState');
 const waitForResult = page =>
   expect(page.getByRole('button', {name: /^Notes hit/})).toBeVisible();
 
+/** Writes `value` into the preview's database, or empties the object store without a `key`. */
+function editDatabase(page, storeName, key, value) {
+  return page.evaluate(
+    edit =>
+      new Promise(resolve => {
+        window.indexedDB.open('pitchline').onsuccess = ({target}) => {
+          const store = target.result
+            .transaction(edit.storeName, 'readwrite')
+            .objectStore(edit.storeName);
+          store.transaction.oncomplete = () => resolve();
+          if (edit.key) {
+            store.put(edit.value, edit.key);
+          } else {
+            store.clear();
+          }
+        };
+      }),
+    {storeName, key, value},
+  );
+}
+
 async function openSession(page, name) {
   await page.getByRole('button', {name}).first().click();
   await waitForResult(page);
@@ -51,6 +72,11 @@ test('Session Result in free mode', async ({page}) => {
   await recordFreeSession(page, 6);
   await waitForResult(page);
   await captureState(page, 'result-free');
+  await editDatabase(page, 'files');
+  await launchApp(page);
+  await pressControl(page, 'History');
+  await openSession(page, /^Free practice/);
+  await captureState(page, 'result-missing-files');
 });
 
 test('Session Result an octave away', async ({page}) => {
@@ -61,4 +87,12 @@ test('Session Result an octave away', async ({page}) => {
   await captureState(page, 'result-octave');
   await pressControl(page, 'Sing again');
   await captureState(page, 'practice-octave');
+});
+
+test('Launch with corrupt data', async ({page}) => {
+  await launchApp(page, {sampleData: 'typical'});
+  await editDatabase(page, 'storage', 'slice:sessions#0', '{');
+  await page.goto('/?input=silence');
+  await expect(page.getByText('Some data is damaged')).toBeVisible();
+  await captureState(page, 'launch-corrupt');
 });

@@ -1,32 +1,31 @@
 const {expect, pressControl} = require('./app');
 
-/** Records in free mode until the timer shows `seconds`, then stops. */
-async function recordFreeSession(page, seconds) {
+/**
+ * Records until the time in the element `testId` reaches `seconds`. The page itself presses Stop, so
+ * that a slow test runner cannot lengthen the session.
+ */
+async function recordUntil(page, testId, seconds) {
   await pressControl(page, 'Record');
   await page.waitForFunction(
-    text => document.body.innerText.includes(text),
-    `0:0${seconds}`,
+    ([selector, minSeconds]) => {
+      const time = document.querySelector(selector)?.innerText ?? '0:00';
+      const stopButton = document.querySelector('[aria-label=Stop]');
+      const isDue = stopButton && Number(time.split(':')[1]) >= minSeconds;
+      if (isDue) {
+        stopButton.click();
+      }
+      return Boolean(isDue);
+    },
+    [`[data-testid=${testId}]`, seconds],
   );
-  await pressControl(page, 'Stop');
 }
 
-/** Records the selected layer until its progress indicator has passed `seconds`, then stops. */
-async function recordLayerSession(page, seconds) {
-  await pressControl(page, 'Record');
-  await expect
-    .poll(
-      async () =>
-        Number(
-          (await page.getByTestId('layer-position').innerText()).split(':')[1],
-        ),
-      {
-        intervals: [100],
-        timeout: 45_000,
-      },
-    )
-    .toBeGreaterThanOrEqual(seconds);
-  await pressControl(page, 'Stop');
-}
+const recordFreeSession = (page, seconds) =>
+  recordUntil(page, 'elapsed-time', seconds);
+
+/** Records the selected layer until its progress indicator reaches `seconds`. */
+const recordLayerSession = (page, seconds) =>
+  recordUntil(page, 'layer-position', seconds);
 
 async function pickSong(page, title) {
   await pressControl(page, /^Song:/);

@@ -6,5 +6,5 @@ export default StyleSheet.create({
   list: {paddingBottom: SIZES.margin},
   day: {marginTop: 0, paddingTop: 14, paddingBottom: 8},
   actions: {flexDirection: 'row', gap: 10},
-  action: {flex: 1},
+  action: {flexGrow: 1, flexShrink: 1, paddingHorizontal: 8},
 });

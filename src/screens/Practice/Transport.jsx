@@ -22,7 +22,7 @@ const selectSeconds = ({timeMs}) => Math.floor(timeMs / 1000);
 function ElapsedTime({monitor}) {
   const seconds = useObservable(monitor.readout, selectSeconds);
   return (
-    <Text variant="heading" isTabular>
+    <Text testID="elapsed-time" variant="heading" isTabular>
       {formatDuration(seconds * 1000)}
     </Text>
   );

@@ -83,7 +83,10 @@ export default function ResultSummary({session, analysis}) {
   const diagnosis = hasMelody ? diagnoseSession(noteScores) : null;
   const coaching = {coverage, comparison, diagnosis};
   const isIneligible =
-    hasMelody && comparison === null && coverage.level === 'sufficient';
+    hasMelody &&
+    comparison === null &&
+    session.octaveShiftSemitones === 0 &&
+    coverage.level === 'sufficient';
   const missedOnsetCount =
     session.scoredFrameCount > 0 ? (analysis?.score.missedOnsetCount ?? 0) : 0;
   const explain = () => setIsExplaining(true);

@@ -1,5 +1,9 @@
 import {formatCount, formatSigned} from '../../domain/format/formatText';
-import {DEFAULT_A4_HZ} from '../../domain/pitch/pitchConversion';
+import {formatNoteName} from '../../domain/pitch/noteNames';
+import {
+  CENTS_PER_SEMITONE,
+  DEFAULT_A4_HZ,
+} from '../../domain/pitch/pitchConversion';
 
 /** Lists what the session was scored against, leaving out the defaults. */
 export function describeConditions(snapshot) {
@@ -15,10 +19,13 @@ export function describeConditions(snapshot) {
     .join(' · ');
 }
 
-/** Returns "+8¢", "58¢ flat" or "Not sung". */
-export function describeNoteDeviation({cents, isHit}) {
+/** Returns "+8¢", "58¢ flat", "Sang C3" or "Not sung". */
+export function describeNoteDeviation({midi, cents, isHit}) {
   if (cents === null) {
     return 'Not sung';
+  }
+  if (Math.abs(cents) >= CENTS_PER_SEMITONE) {
+    return `Sang ${formatNoteName(midi + Math.round(cents / CENTS_PER_SEMITONE))}`;
   }
   return isHit
     ? `${formatSigned(cents)}¢`

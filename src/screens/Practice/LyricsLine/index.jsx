@@ -13,7 +13,7 @@ import styles from './style';
 const READ_AHEAD_MS = 350;
 const FONT_SIZE_RANGE = {min: 12, max: 20};
 // Slightly more than the heading font's mean, in em.
-const CHARACTER_WIDTH = 0.55;
+const CHARACTER_WIDTH = 0.53;
 
 /** Estimates the font size at which `syllables` fill one line of `width`. */
 function fitFontSize(syllables, width) {
