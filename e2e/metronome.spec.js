@@ -66,3 +66,21 @@ test('rendered sixteenths at 137 BPM are spaced within 2 ms', async ({
 
   await expectClickIntervals(readOnsets, Array(16).fill(60_000 / 137 / 4));
 });
+
+test('dragging from the left of the dial to its top sets 160 BPM', async ({
+  page,
+}) => {
+  await openTool(page, 'Metronome');
+  const readout = page.getByRole('slider', {name: 'Tempo', exact: true});
+  await readout.hover();
+  const {x, y, width, height} = await page
+    .getByTestId('tempo-dial')
+    .boundingBox();
+
+  await page.mouse.move(x + 0.05 * width, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2, y + 0.05 * height, {steps: 10});
+  await page.mouse.up();
+
+  await expect(readout).toHaveAttribute('aria-valuenow', '160');
+});

@@ -6,6 +6,7 @@ import Screen from '../../components/common/Screen';
 import StackHeader from '../../components/common/StackHeader';
 import ReferenceNote from '../../components/feature/meter/ReferenceNote';
 import {usePremiumGate} from '../../hooks/usePremiumGate';
+import ROUTE_NAME from '../../navigator/config/routeName';
 import {selectLevelReadings} from '../../stores/slices/levelReadings';
 import ReadingList from './ReadingList';
 
@@ -32,7 +33,10 @@ function HistoryContent() {
         icon="history"
         title="No readings yet"
         message="Measure for 5 seconds or more and the reading is saved here, day by day.">
-        <Button label="Take a reading" onPress={() => navigation.goBack()} />
+        <Button
+          label="Take a reading"
+          onPress={() => navigation.popTo(ROUTE_NAME.SoundMeter)}
+        />
       </EmptyState>
     );
   }

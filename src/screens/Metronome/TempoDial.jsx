@@ -79,7 +79,9 @@ export default function TempoDial({size, bpm, den, onChange}) {
     .onUpdate(event => changeTempo(updateDrag(getDialPoint(event))));
 
   return (
-    <View style={[styles.dial, {width: size, height: size}]}>
+    <View
+      testID="tempo-dial"
+      style={[styles.dial, {width: size, height: size}]}>
       <GestureDetector gesture={drag}>
         <View aria-hidden collapsable={false} style={styles.fill}>
           <DialFace size={size} lastTickBpm={bpm - (bpm % TICK_STEP_BPM)} />

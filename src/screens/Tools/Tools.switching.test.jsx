@@ -35,6 +35,8 @@ async function switchBetweenScreens() {
   await pressQuickly('Tools', 'tab');
   await pressQuickly(/^Metronome/);
   await pressQuickly('Start');
+  // The metronome starts after the queued microphone requests, which the next press would cancel.
+  await advanceTime(4 * MICROPHONE_START_DELAY_MS);
   await pressQuickly('Back');
   await pressQuickly(/^Sound Meter/);
   await pressQuickly('Back');
