@@ -3,7 +3,7 @@ import {CENTS_PER_SEMITONE} from '../pitch/pitchConversion';
 import {FRAME_INTERVAL_MS} from '../pitch/pitchFrame';
 import {findExtrema} from './findExtrema';
 
-export const MIN_VIBRATO_NOTE_MS = 600;
+const MIN_VIBRATO_NOTE_MS = 600;
 
 const ATTACK_FRAME_COUNT = 8;
 const RATE_RANGE_HZ = {min: 3, max: 9};

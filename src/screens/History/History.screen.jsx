@@ -95,7 +95,11 @@ export default function HistoryScreen({navigation}) {
   const header = (
     <>
       <StackHeader
-        title={selectedIds ? `${selectedCount} selected` : 'History'}>
+        title={
+          selectedIds
+            ? formatCount(selectedCount, 'selected', 'selected')
+            : 'History'
+        }>
         <Button
           variant="plain"
           isCompact
