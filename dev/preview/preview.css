@@ -99,3 +99,15 @@ body,
 .panel button {
   cursor: pointer;
 }
+
+/* A screen under another keeps its layout, as on a phone. With `display: none` a list measures its
+   rows as 0 high and mounts all of them. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
+/* A phone moves a transformed view without painting it again. */
+[style*='translateX'] {
+  will-change: transform;
+}

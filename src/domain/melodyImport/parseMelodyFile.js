@@ -1,15 +1,11 @@
+import {runToCompletion} from '../tasks/runToCompletion';
 import {readMelodyFile} from './readMelodyFile';
 
 /**
- * Runs `readMelodyFile` to completion without pausing.
+ * Reads a melody file without pausing.
  * @param {Uint8Array} bytes
  * @returns {import('./melodyTypes').MelodyFile}
  */
 export function parseMelodyFile(bytes) {
-  const task = readMelodyFile(bytes);
-  let step = task.next();
-  while (!step.done) {
-    step = task.next();
-  }
-  return step.value;
+  return runToCompletion(readMelodyFile(bytes));
 }
