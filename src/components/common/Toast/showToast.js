@@ -14,7 +14,6 @@ export function showToast(message, type = 'info') {
     text1: message,
     visibilityTime:
       BASE_DURATION_MS + READING_MS_PER_CHARACTER * message.length,
-    onPress: ToastMessage.hide,
   });
   // On a phone the card's alert role only names it; a screen reader does not read it unasked.
   AccessibilityInfo.announceForAccessibility(message);

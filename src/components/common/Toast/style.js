@@ -13,6 +13,8 @@ export default ({colors, shadows, isDark}) => ({
     borderColor: colors.track,
     backgroundColor: isDark ? colors.raised : colors.surface,
     boxShadow: shadows.floating,
+    // A toast slides across the header, and must not take a tap from the controls under it.
+    pointerEvents: 'none',
   },
   message: {flex: 1},
 });
