@@ -39,6 +39,13 @@ test('disables Subscribe while the price loads', async () => {
   expect(getSubscribeButton()).toBeDisabled();
 });
 
+test('reports a slow store 10 s after opening, although the launch check times out meanwhile', async () => {
+  await openPaywall(createFakeBilling({mode: 'slow'}));
+  await advanceTime(9000);
+  await advanceTime(1000);
+  expect(screen.getByText(/store could not be reached/)).toBeOnTheScreen();
+});
+
 test('Try again loads the price once the store is reachable', async () => {
   const billing = await openPaywall(createFakeBilling({mode: 'offline'}));
   expect(screen.getByText(/store could not be reached/)).toBeOnTheScreen();
