@@ -20,15 +20,18 @@ const MEDIAN_FRAME_COUNT = 7;
  * @returns {PitchReading | null} Null if nothing is being sung.
  */
 export function readPitch({curve, timeline, toleranceCents}) {
-  const recentMidi = curve
-    .slice(-HOLD_FRAME_COUNT)
-    .filter(midi => midi > 0)
+  const firstIndex = Math.max(0, curve.length - HOLD_FRAME_COUNT);
+  const voicedIndices = curve
+    .slice(firstIndex)
+    .map((_, offset) => firstIndex + offset)
+    .filter(index => curve[index] > 0)
     .slice(-MEDIAN_FRAME_COUNT);
-  if (recentMidi.length < MEDIAN_FRAME_COUNT) {
+  if (voicedIndices.length < MEDIAN_FRAME_COUNT) {
     return null;
   }
-  const sungMidi = computeMedian(recentMidi);
-  const timeMs = (curve.length - MEDIAN_FRAME_COUNT / 2) * FRAME_INTERVAL_MS;
+  const sungMidi = computeMedian(voicedIndices.map(index => curve[index]));
+  // A held pitch is compared with the note that was due when it was sung.
+  const timeMs = computeMedian(voicedIndices) * FRAME_INTERVAL_MS;
   const midi = Math.round(sungMidi);
   const targetMidi = timeline?.getNotes(timeMs, timeMs + 1)[0]?.midi ?? midi;
   const cents = Math.round(computeCents(sungMidi, targetMidi));
