@@ -21,10 +21,14 @@ export function formatSigned(value) {
   return `${rounded > 0 ? '+' : '−'}${Math.abs(rounded)}`;
 }
 
+/** Returns "2,000". */
+export function formatInteger(value) {
+  return String(value).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
 /** Returns "1 note" or "2,000 notes". */
 export function formatCount(count, singular, plural = `${singular}s`) {
-  const digits = String(count).replace(/\B(?=(\d{3})+$)/g, ',');
-  return `${digits} ${count === 1 ? singular : plural}`;
+  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** Returns "0.4 MB", "96 MB" or "1.2 GB". */

@@ -12,7 +12,11 @@ import StackHeader from '../../components/common/StackHeader';
 import Text from '../../components/common/Text';
 import {useDeleteSessions} from '../../components/feature/sessions/useDeleteSessions';
 import {formatDayLabel} from '../../domain/calendar/localDates';
-import {formatCount, formatSize} from '../../domain/format/formatText';
+import {
+  formatCount,
+  formatInteger,
+  formatSize,
+} from '../../domain/format/formatText';
 import {listHistoryItems} from '../../domain/sessions/listHistoryItems';
 import {useExclusiveAction} from '../../hooks/useExclusiveAction';
 import {useOpenPractice} from '../../hooks/useOpenPractice';
@@ -96,9 +100,7 @@ export default function HistoryScreen({navigation}) {
     <>
       <StackHeader
         title={
-          selectedIds
-            ? formatCount(selectedCount, 'selected', 'selected')
-            : 'History'
+          selectedIds ? `${formatInteger(selectedCount)} selected` : 'History'
         }>
         <Button
           variant="plain"
@@ -129,7 +131,7 @@ export default function HistoryScreen({navigation}) {
       <Button
         variant="destructive"
         icon="trash-can-outline"
-        label={`Delete ${selectedCount}`}
+        label={`Delete ${formatInteger(selectedCount)}`}
         disabled={selectedCount === 0 || isDeleting}
         onPress={deleteSelection}
         style={styles.action}
