@@ -1,7 +1,7 @@
-import {useId} from 'react';
 import {View} from 'react-native';
-import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
+import Svg from 'react-native-svg';
 import {useTheme} from '../../../context/ThemeContext';
+import GradientRect from './GradientRect';
 import styles from './style';
 
 /**
@@ -11,19 +11,10 @@ import styles from './style';
  */
 export default function GradientFill({colors}) {
   const theme = useTheme();
-  const gradientId = useId();
-  const [startColor, endColor] = colors ?? theme.colors.gradient;
-
   return (
     <View aria-hidden style={styles.fill}>
       <Svg width="100%" height="100%">
-        <Defs>
-          <LinearGradient id={gradientId} x1="0.2" y1="0" x2="0.8" y2="1">
-            <Stop offset="0" stopColor={startColor} />
-            <Stop offset="1" stopColor={endColor} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+        <GradientRect colors={colors ?? theme.colors.gradient} />
       </Svg>
     </View>
   );

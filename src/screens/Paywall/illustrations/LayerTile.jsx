@@ -1,5 +1,5 @@
-import {useId} from 'react';
-import {Defs, G, LinearGradient, Rect, Stop} from 'react-native-svg';
+import {G, Rect} from 'react-native-svg';
+import GradientRect from '../../../components/common/GradientFill/GradientRect';
 import {useTheme} from '../../../context/ThemeContext';
 
 const SIZE = 80;
@@ -17,23 +17,15 @@ export default function LayerTile({
   noteRows,
 }) {
   const {colors} = useTheme();
-  const gradientId = useId();
-  const [startColor, endColor] = colors.coverGradients[gradientIndex];
 
   return (
     <G
       transform={`translate(${x} ${y}) rotate(${rotationDeg}) scale(${scale}) translate(${-SIZE / 2} ${-SIZE / 2})`}>
-      <Defs>
-        <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
-          <Stop offset="0" stopColor={startColor} />
-          <Stop offset="1" stopColor={endColor} />
-        </LinearGradient>
-      </Defs>
-      <Rect
+      <GradientRect
+        colors={colors.coverGradients[gradientIndex]}
         width={SIZE}
         height={SIZE}
         rx={14}
-        fill={`url(#${gradientId})`}
         stroke={colors.surface}
         strokeWidth={2}
       />

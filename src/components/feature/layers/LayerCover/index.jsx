@@ -1,10 +1,10 @@
 import {View} from 'react-native';
-import Svg, {Path, Rect} from 'react-native-svg';
+import Svg, {Path} from 'react-native-svg';
 import {useTheme} from '../../../../context/ThemeContext';
-import GradientFill from '../../../common/GradientFill';
-import styles from './style';
+import GradientRect from '../../../common/GradientFill/GradientRect';
 
 const INSET_RATIO = 0.14;
+const NOTE_HEIGHT_RATIO = 0.11;
 // A narrow melody is not stretched over the whole cover.
 const MIN_SPAN_SEMITONES = 5;
 
@@ -19,8 +19,29 @@ function hashText(text) {
   );
 }
 
+/** Returns one path of rectangles, inset so that a round stroke of `2 * cornerRadius` completes them. */
+function buildNotePath(coverMidi, {width, height, cornerRadius}) {
+  const minMidi = Math.min(...coverMidi);
+  const maxMidi = Math.max(...coverMidi);
+  const spanSemitones = Math.max(MIN_SPAN_SEMITONES, maxMidi - minMidi);
+  const columnWidth = (width * (1 - 2 * INSET_RATIO)) / coverMidi.length;
+  const innerWidth = columnWidth * 0.88 - 2 * cornerRadius;
+  const innerHeight = height * NOTE_HEIGHT_RATIO - 2 * cornerRadius;
+
+  return coverMidi
+    .map((midi, index) => {
+      const pitchRatio = (midi - (minMidi + maxMidi) / 2) / spanSemitones;
+      const x =
+        width * INSET_RATIO + (index + 0.5) * columnWidth - innerWidth / 2;
+      const y = (height - innerHeight) / 2 - pitchRatio * height * 0.48;
+      return `M${x} ${y}h${innerWidth}v${innerHeight}h${-innerWidth}z`;
+    })
+    .join('');
+}
+
 /**
- * A layer's first notes on a gradient chosen by its id.
+ * A layer's first notes on a gradient chosen by its id. It is one Svg with few elements, because
+ * lists draw it for every row.
  * @param {{layer: {id: string, coverMidi: number[]}, width: number, height?: number, radius?: number}} props
  */
 export default function LayerCover({
@@ -31,47 +52,32 @@ export default function LayerCover({
 }) {
   const {colors} = useTheme();
   const {coverGradients} = colors;
-  const minMidi = Math.min(...layer.coverMidi);
-  const maxMidi = Math.max(...layer.coverMidi);
-  const spanSemitones = Math.max(MIN_SPAN_SEMITONES, maxMidi - minMidi);
-  const columnWidth = (width * (1 - 2 * INSET_RATIO)) / layer.coverMidi.length;
-  const noteHeight = height * 0.11;
-  const getNoteY = midi =>
-    (height - noteHeight) / 2 -
-    ((midi - (minMidi + maxMidi) / 2) / spanSemitones) * height * 0.48;
+  const cornerRadius = height * NOTE_HEIGHT_RATIO * 0.36;
 
   return (
-    <View
-      aria-hidden
-      style={[styles.cover, {width, height, borderRadius: radius}]}>
-      <GradientFill
-        colors={coverGradients[hashText(layer.id) % coverGradients.length]}
-      />
-      <View>
-        <Svg width={width} height={height}>
-          {height >= MIN_GRID_HEIGHT && (
-            <Path
-              d={GRID_LINE_RATIOS.map(
-                ratio => `M0 ${ratio * height}H${width}`,
-              ).join('')}
-              stroke={colors.coverNote}
-              opacity={0.2}
-            />
-          )}
-          {layer.coverMidi.map((midi, index) => (
-            <Rect
-              key={index}
-              x={width * INSET_RATIO + (index + 0.06) * columnWidth}
-              y={getNoteY(midi)}
-              width={columnWidth * 0.88}
-              height={noteHeight}
-              rx={noteHeight * 0.36}
-              fill={colors.coverNote}
-              opacity={0.95}
-            />
-          ))}
-        </Svg>
-      </View>
+    <View aria-hidden style={{width, height}}>
+      <Svg width={width} height={height}>
+        <GradientRect
+          colors={coverGradients[hashText(layer.id) % coverGradients.length]}
+          rx={radius}
+        />
+        {height >= MIN_GRID_HEIGHT && (
+          <Path
+            d={GRID_LINE_RATIOS.map(
+              ratio => `M0 ${ratio * height}H${width}`,
+            ).join('')}
+            stroke={colors.coverNote}
+            strokeOpacity={0.2}
+          />
+        )}
+        <Path
+          d={buildNotePath(layer.coverMidi, {width, height, cornerRadius})}
+          fill={colors.coverNote}
+          stroke={colors.coverNote}
+          strokeWidth={2 * cornerRadius}
+          strokeLinejoin="round"
+        />
+      </Svg>
     </View>
   );
 }
